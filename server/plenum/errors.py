@@ -1,0 +1,92 @@
+"""The error catalogue, and the handlers that give every failure the same JSON shape."""
+
+from enum import StrEnum, auto
+from typing import Any
+
+from apiflask import APIFlask, HTTPError
+from apiflask.types import ResponseReturnValueType
+from pydantic import BaseModel
+
+
+class ErrorCode(StrEnum):
+    """Stable: the app maps each code to its users' words."""
+
+    INVALID_REQUEST = auto()
+    UNAUTHENTICATED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    METHOD_NOT_ALLOWED = auto()
+    REQUEST_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+    # Sign-in and team
+    INVALID_CODE = auto()
+    EMAIL_IN_USE = auto()
+    LAST_AUTHOR = auto()
+    # Templates
+    TEMPLATE_ARCHIVED = auto()
+    TEMPLATE_VERSION_CONFLICT = auto()
+    # Project status
+    INVALID_STATUS_CHANGE = auto()
+    PROJECT_CHANGED = auto()
+    PROJECT_COMPLETE = auto()
+    PROJECT_INCOMPLETE = auto()
+    PLAN_UPDATE_REQUIRED = auto()
+    STALE_REVIEW_ROUND = auto()
+    # Tree and responses
+    NODE_LIMIT_EXCEEDED = auto()
+    INVALID_PARENT = auto()
+    INVALID_RESPONSE = auto()
+    # Photos
+    INVALID_PHOTO = auto()
+    PHOTO_TOO_LARGE = auto()
+
+
+class ErrorDescription(BaseModel):
+    code: ErrorCode
+    message: str
+    details: dict[str, Any]
+
+
+class ErrorBody(BaseModel):
+    error: ErrorDescription
+
+
+class ApiError(Exception):
+    def __init__(
+        self, status: int, code: ErrorCode, message: str, details: dict[str, Any] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.status = status
+        self.description = ErrorDescription(code=code, message=message, details=details or {})
+
+
+CODE_BY_STATUS = {
+    401: ErrorCode.UNAUTHENTICATED,
+    403: ErrorCode.FORBIDDEN,
+    404: ErrorCode.NOT_FOUND,
+    405: ErrorCode.METHOD_NOT_ALLOWED,
+    413: ErrorCode.REQUEST_TOO_LARGE,
+    429: ErrorCode.RATE_LIMITED,
+    500: ErrorCode.INTERNAL_ERROR,
+}
+
+
+def render_api_error(error: ApiError) -> ResponseReturnValueType:
+    return ErrorBody(error=error.description).model_dump(mode="json"), error.status
+
+
+def render_http_error(error: HTTPError) -> ResponseReturnValueType:
+    description = ErrorDescription(
+        code=CODE_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST),
+        message=error.message or "",
+        details=dict(error.detail),
+    )
+    body = ErrorBody(error=description).model_dump(mode="json")
+    return body, error.status_code, error.headers
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.register_error_handler(ApiError, render_api_error)
+    app.error_processor(render_http_error)
