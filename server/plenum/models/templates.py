@@ -1,4 +1,5 @@
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text, UniqueConstraint, Uuid
@@ -44,6 +45,12 @@ class TemplateVersion(Base):
         return self.template.name
 
 
+class Calculation(NamedTuple):
+    operation: CalculationOperation
+    input_keys: list[UUID]
+    factor: Decimal
+
+
 class Step(Base):
     __tablename__ = "steps"
     __table_args__ = (UniqueConstraint("version_id", "step_key"),)
@@ -69,3 +76,11 @@ class Step(Base):
     calculation_operation: Mapped[CalculationOperation | None]
     calculation_input_keys: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     calculation_factor: Mapped[Decimal | None]
+
+    @property
+    def calculation(self) -> Calculation | None:
+        if self.calculation_operation is None or self.calculation_factor is None:
+            return None
+        return Calculation(
+            self.calculation_operation, self.calculation_input_keys, self.calculation_factor
+        )
