@@ -1,0 +1,51 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { contentColumn, spaceScale } from "@/constants";
+
+import { useThemeTokens } from "./ThemeTokensProvider";
+
+interface ActionBarProps {
+  /** Laid out in a row. */
+  children: ReactNode;
+  above?: ReactNode;
+}
+
+/** The bottom safe-area inset that a screen must cover; on a tab screen the tab bar covers it. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+}
+
+export function ActionBar({ children, above }: ActionBarProps) {
+  const { colors } = useThemeTokens();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.card,
+          borderTopColor: colors.divider,
+          paddingBottom: Math.max(bottomInset, spaceScale.md),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={styles.content}>
+        {above}
+        <View style={styles.row}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, paddingTop: spaceScale.md },
+  content: { ...contentColumn, paddingHorizontal: spaceScale.lg, gap: spaceScale.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spaceScale.md },
+});

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+
+import { controlSizes, cornerRadii, spaceScale } from "@/constants";
+
+import { AppText } from "./AppText";
+import type { SelectOption } from "./PickerSheet";
+import { RowPressable } from "./RowPressable";
+import { useThemeTokens } from "./ThemeTokensProvider";
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly SelectOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  disabled?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  disabled,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useThemeTokens();
+  return (
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.track, { backgroundColor: colors.mutedFill }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <RowPressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={option.label}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>
+              <AppText
+                variant="secondaryStrong"
+                color={isSelected ? "onPrimary" : "textMuted"}
+                align="center"
+                numberOfLines={2}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </RowPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", borderRadius: cornerRadii.input },
+  touchTarget: {
+    flex: 1,
+    minHeight: controlSizes.touchTarget,
+    padding: spaceScale.xs,
+    borderRadius: cornerRadii.input,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: spaceScale.xs,
+    borderRadius: cornerRadii.input - spaceScale.xs,
+  },
+});

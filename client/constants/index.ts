@@ -1,0 +1,4 @@
+export * from "./fonts";
+export * from "./layout";
+export * from "./palette";
+export * from "./textStyles";
