@@ -82,7 +82,7 @@ export interface ResponseKey {
 
 export interface ResponseTarget {
   nodeId: string;
-  step: Pick<Step, "id" | "step_key">;
+  step: Step;
   /** The base_rev that the input displayed when it gained focus. */
   baseRev: number | null;
 }
@@ -147,10 +147,7 @@ type OmittedWhenDefault = keyof ResponseContent | "entry_method" | "deficiency_n
 export type ResponseRecord = Omit<ResponseCopy, OmittedWhenDefault> &
   Partial<Pick<ResponseCopy, OmittedWhenDefault>>;
 
-export interface ResponsePayload extends ResponseContent, ResponseKey {
-  step_id: string;
-  entry_method: EntryMethod;
-  entered_at: string;
+export interface ResponsePayload extends Omit<StepResponse, "deficiency_number"> {
   base_rev: number | null;
 }
 
@@ -168,7 +165,7 @@ export interface SubmitPayload {
 }
 
 interface SyncItemFields {
-  /** The idempotency key. It changes whenever the payload of a pushed entity changes. */
+  /** The idempotency key. A changed payload gets a new id. */
   id: string;
   /** The queue position; null until the item is stored. */
   sequence: number | null;

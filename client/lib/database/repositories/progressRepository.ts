@@ -1,0 +1,55 @@
+import type { ItemProgress } from "@/domain/entities";
+import type { SqlConnection } from "@/lib/device/adapters";
+
+import type { ProgressByNodeId } from "../types";
+import { buildNodeCondition, runWithRows, selectIds } from "./jsonRows";
+
+export async function selectProgress(
+  sql: SqlConnection,
+  projectId: string,
+  nodeIds?: readonly string[],
+): Promise<ProgressByNodeId> {
+  const condition = buildNodeCondition(projectId, nodeIds);
+  const rows = await sql.getAll<{ node_id: string; record: string }>(
+    `SELECT node_id, record FROM node_progress WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+  return Object.fromEntries(
+    rows.map((row) => [row.node_id, JSON.parse(row.record) as ItemProgress]),
+  );
+}
+
+export function selectProgressNodeIds(
+  sql: SqlConnection,
+  projectId: string,
+  nodeIds?: readonly string[],
+): Promise<string[]> {
+  const condition = buildNodeCondition(projectId, nodeIds);
+  const query = `SELECT node_id AS id FROM node_progress WHERE ${condition.sql}`;
+  return selectIds(sql, query, condition.parameters);
+}
+
+export function upsertProgress(
+  sql: SqlConnection,
+  projectId: string,
+  entries: readonly (readonly [nodeId: string, progress: ItemProgress])[],
+) {
+  const statement = `
+    INSERT INTO node_progress
+    SELECT
+      ?, value ->> '$[0]', value ->> '$[1].isComplete', value ->> '$[1].flaggedCount' > 0,
+      value ->> '$[1].openDeficiencyCount', value -> '$[1]'
+    FROM json_each(?) WHERE true
+    ON CONFLICT DO UPDATE SET
+      is_complete = excluded.is_complete,
+      is_flagged = excluded.is_flagged,
+      open_deficiency_count = excluded.open_deficiency_count,
+      record = excluded.record`;
+  return runWithRows(sql, statement, [projectId], entries);
+}
+
+export function deleteProgress(sql: SqlConnection, projectId: string, nodeIds: readonly string[]) {
+  const statement = `
+    DELETE FROM node_progress WHERE project_id = ? AND node_id IN (SELECT value FROM json_each(?))`;
+  return runWithRows(sql, statement, [projectId], nodeIds);
+}

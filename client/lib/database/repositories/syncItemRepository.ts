@@ -1,0 +1,116 @@
+import type { SyncItemState } from "@/domain/entities";
+import type { SqlConnection, SqlValue } from "@/lib/device/adapters";
+
+import type { SyncEntity, SyncItem, SyncItemOf } from "../types";
+import { buildNodeCondition, parseNullableJson, runWithRows, selectIds } from "./jsonRows";
+
+type SyncItemRow = Omit<SyncItem, "payload" | "last_error"> & {
+  payload: string;
+  last_error: string | null;
+};
+
+const ID_CONDITION = "id IN (SELECT value FROM json_each(?))";
+
+async function selectWhere<Item extends SyncItem>(
+  sql: SqlConnection,
+  condition: string,
+  parameters: SqlValue[],
+  limit = -1,
+): Promise<Item[]> {
+  const rows = await sql.getAll<SyncItemRow>(
+    `SELECT * FROM sync_items WHERE ${condition} ORDER BY sequence LIMIT ?`,
+    [...parameters, limit],
+  );
+  return rows.map(
+    (row) =>
+      ({
+        ...row,
+        payload: JSON.parse(row.payload) as Item["payload"],
+        last_error: parseNullableJson(row.last_error),
+      }) as Item,
+  );
+}
+
+export function selectSyncItems<Entity extends SyncEntity>(
+  sql: SqlConnection,
+  entity: Entity,
+  projectId: string,
+  nodeIds?: readonly string[],
+): Promise<SyncItemOf<Entity>[]> {
+  const condition = buildNodeCondition(projectId, nodeIds);
+  return selectWhere(sql, `entity = ? AND ${condition.sql}`, [entity, ...condition.parameters]);
+}
+
+export function selectProjectSyncItems(sql: SqlConnection, projectId: string) {
+  return selectWhere<SyncItem>(sql, "project_id = ?", [projectId]);
+}
+
+export function selectSyncItemsById(sql: SqlConnection, itemIds: readonly string[]) {
+  return selectWhere<SyncItem>(sql, ID_CONDITION, [JSON.stringify(itemIds)]);
+}
+
+/** Response and node items after afterSequence, of projectId or of all projects if it is null. */
+export function selectRecordItemPage(
+  sql: SqlConnection,
+  projectId: string | null,
+  afterSequence: number,
+  limit: number,
+) {
+  const condition = `
+    sequence > ? AND entity IN ('response', 'node') AND project_id = coalesce(?, project_id)`;
+  return selectWhere<SyncItemOf<"response" | "node">>(
+    sql,
+    condition,
+    [afterSequence, projectId],
+    limit,
+  );
+}
+
+export function selectConflictNodeIds(sql: SqlConnection, projectId: string): Promise<string[]> {
+  const query = "SELECT node_id AS id FROM sync_items WHERE project_id = ? AND state = 'conflict'";
+  return selectIds(sql, query, [projectId]);
+}
+
+export function countSyncItemsByEntity(sql: SqlConnection, projectId: string) {
+  return sql.getAll<{ entity: SyncEntity; count: number }>(
+    "SELECT entity, count(*) AS count FROM sync_items WHERE project_id = ? GROUP BY entity",
+    [projectId],
+  );
+}
+
+/** Appends the items whose sequence is null, in order, and replaces the others in place. */
+export function upsertSyncItems(sql: SqlConnection, items: readonly SyncItem[]) {
+  const statement = `
+    INSERT INTO sync_items
+    SELECT
+      value ->> 'sequence', value ->> 'id', value ->> 'project_id', value ->> 'entity',
+      value ->> 'node_id', value ->> 'step_key', value -> 'payload', value ->> 'state',
+      value ->> 'attempts', value ->> 'last_error'
+    FROM json_each(?) WHERE true
+    ON CONFLICT (sequence) DO UPDATE SET
+      id = excluded.id,
+      payload = excluded.payload,
+      state = excluded.state,
+      attempts = excluded.attempts,
+      last_error = excluded.last_error`;
+  return runWithRows(sql, statement, [], items);
+}
+
+export function updateSyncItemStates(
+  sql: SqlConnection,
+  items: readonly SyncItem[],
+  state: SyncItemState,
+) {
+  const itemIds = items.map((item) => item.id);
+  return runWithRows(
+    sql,
+    `UPDATE sync_items SET state = ? WHERE ${ID_CONDITION}`,
+    [state],
+    itemIds,
+  );
+}
+
+export function deleteSyncItems(sql: SqlConnection, items: readonly SyncItem[]) {
+  const itemIds = items.map((item) => item.id);
+  return runWithRows(sql, `DELETE FROM sync_items WHERE ${ID_CONDITION}`, [], itemIds);
+}

@@ -1,0 +1,142 @@
+import {
+  type DisplayedResponse,
+  EMPTY_RESPONSE_CONTENT,
+  type EntryMethod,
+  type ResponseContent,
+  type Step,
+} from "@/domain/entities";
+import { findResponseViolation, isContentEqual, sanitiseResponseContent } from "@/domain/responses";
+import type { SqlConnection } from "@/lib/device/adapters";
+
+import { overlayResponseItem, readResponses } from "./displayedResponses";
+import { EditRefusedError } from "./editRefusedError";
+import { refreshItemProgress } from "./progress";
+import { requireDownloadedProject } from "./repositories/projectRepository";
+import { type OwnRevisionRange, selectOwnRevisionRanges } from "./repositories/responseRepository";
+import { selectSyncItems, upsertSyncItems } from "./repositories/syncItemRepository";
+import { createSyncItemFields, formatResponseKey, indexByResponseKey } from "./syncItems";
+import type {
+  ResponseEdit,
+  ResponsePayload,
+  ResponseSyncItem,
+  ResponseTarget,
+  SavedResponses,
+} from "./types";
+import type { UserDatabase } from "./userDatabase";
+
+interface ContentEdit extends ResponseTarget {
+  changes: Partial<ResponseContent>;
+  entryMethod: EntryMethod;
+}
+
+/**
+ * Advances the displayed revision over this device's own acknowledgements, and over nothing else:
+ * a pulled revision that the user has not seen must lead to a conflict.
+ */
+function resolveBaseRev(
+  displayedRev: number | null,
+  ownRange: OwnRevisionRange | undefined,
+  queuedItem: ResponseSyncItem | undefined,
+): number | null {
+  let revision = displayedRev ?? 0;
+  if (ownRange && ownRange.first_rev <= revision && revision <= ownRange.last_rev) {
+    revision = ownRange.last_rev;
+  }
+  if (queuedItem) revision = Math.min(revision, queuedItem.payload.base_rev ?? 0);
+  return revision === 0 ? null : revision;
+}
+
+function validateContent(step: Step, content: ResponseContent): void {
+  const violation = findResponseViolation(step, content);
+  if (!violation) return;
+  const code = violation.code === "too_many_photos" ? violation.code : "invalid_response";
+  throw new EditRefusedError(code, `${violation.field} of step ${step.id}: ${violation.code}`);
+}
+
+/** step_id and entry_method describe the value, so an edit that leaves the value keeps them. */
+function resolveValueOrigin(
+  edit: ContentEdit,
+  content: ResponseContent,
+  current: DisplayedResponse | undefined,
+): Pick<ResponsePayload, "step_id" | "entry_method"> {
+  const isValueKept =
+    current !== undefined &&
+    current.value_num === content.value_num &&
+    current.value_text === content.value_text &&
+    current.initial_num === content.initial_num;
+  return isValueKept
+    ? { step_id: current.step_id, entry_method: current.entry_method }
+    : { step_id: edit.step.id, entry_method: edit.entryMethod };
+}
+
+/** A sent item is immutable, so it gets a successor. Any other item is replaced in place. */
+export function buildResponseItem(
+  database: UserDatabase,
+  projectId: string,
+  payload: ResponsePayload,
+  queuedItem: ResponseSyncItem | undefined,
+): ResponseSyncItem {
+  return {
+    ...createSyncItemFields(database, projectId),
+    sequence: queuedItem && queuedItem.state !== "sent" ? queuedItem.sequence : null,
+    state: queuedItem?.state === "conflict" ? "conflict" : "pending",
+    entity: "response",
+    node_id: payload.node_id,
+    step_key: payload.step_key,
+    payload,
+  };
+}
+
+export async function writeResponseEdits(
+  sql: SqlConnection,
+  database: UserDatabase,
+  projectId: string,
+  edits: readonly ContentEdit[],
+): Promise<Omit<SavedResponses, "project">> {
+  const nodeIds = [...new Set(edits.map((edit) => edit.nodeId))];
+  const responsesByNodeId = await readResponses(sql, projectId, nodeIds);
+  const queued = indexByResponseKey(await selectSyncItems(sql, "response", projectId, nodeIds));
+  const ownRanges = indexByResponseKey(await selectOwnRevisionRanges(sql, projectId, nodeIds));
+  const entered_at = database.adapters.getCurrentTime().toISOString();
+  const items = new Map<string, ResponseSyncItem>();
+  const responses = new Map<string, DisplayedResponse>();
+
+  for (const edit of edits) {
+    const responseKey = { node_id: edit.nodeId, step_key: edit.step.step_key };
+    const key = formatResponseKey(responseKey);
+    const current = responsesByNodeId[edit.nodeId]?.[edit.step.step_key];
+    const currentContent = current ?? EMPTY_RESPONSE_CONTENT;
+    const content = sanitiseResponseContent({ ...currentContent, ...edit.changes });
+    if (isContentEqual(content, currentContent)) {
+      if (current) responses.set(key, current);
+      continue;
+    }
+    const origin = resolveValueOrigin(edit, content, current);
+    // A value kept from another template version need not fit this version's step.
+    const isValueOfStep = origin.step_id === edit.step.id;
+    validateContent(edit.step, isValueOfStep ? content : { ...content, value_text: null });
+
+    const base_rev = resolveBaseRev(edit.baseRev, ownRanges.get(key), queued.get(key));
+    const entry = { entered_by: database.userId, entered_at, base_rev };
+    const payload = { ...content, ...responseKey, ...origin, ...entry };
+    const item = buildResponseItem(database, projectId, payload, queued.get(key));
+    items.set(key, item);
+    responses.set(key, overlayResponseItem(responsesByNodeId, item));
+  }
+
+  await upsertSyncItems(sql, [...items.values()]);
+  const progressByNodeId = await refreshItemProgress(sql, projectId, responsesByNodeId);
+  return { responses: [...responses.values()], progressByNodeId };
+}
+
+export function saveResponseEdits(
+  database: UserDatabase,
+  projectId: string,
+  edits: readonly ResponseEdit[],
+): Promise<SavedResponses> {
+  return database.transaction(async (sql) => {
+    await requireDownloadedProject(sql, projectId);
+    const saved = await writeResponseEdits(sql, database, projectId, edits);
+    return { ...saved, project: await requireDownloadedProject(sql, projectId) };
+  });
+}
