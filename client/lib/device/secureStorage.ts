@@ -1,0 +1,13 @@
+import * as SecureStore from "expo-secure-store";
+
+import type { SecureStorage } from "./adapters";
+
+// A sync can store a renewed token after the screen locks. The token must not move to another
+// phone in a backup.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
