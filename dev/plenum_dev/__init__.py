@@ -1,0 +1,1 @@
+"""Development and test tooling for the server. A release does not include it."""
