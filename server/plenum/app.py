@@ -3,15 +3,24 @@ from typing import Any
 
 from apiflask import APIFlask
 from sqlalchemy import make_url
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from plenum.auth.routes import blueprint as auth_blueprint
 from plenum.celery_app import init_celery
 from plenum.errors import register_error_handlers
-from plenum.extensions import compress, db, mail, migrate
+from plenum.extensions import REDIS_CLIENT_OPTIONS, compress, db, limiter, mail, migrate
+from plenum.health.routes import blueprint as health_blueprint
+from plenum.live_updates.server import init_live_updates
 from plenum.openapi import configure_openapi
+from plenum.projects.routes import blueprint as projects_blueprint
 from plenum.settings import Settings
+from plenum.team.commands import create_organisation_command
+from plenum.team.routes import blueprint as team_blueprint
 from plenum.transactions import commit_successful_request
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_REQUEST_BYTES = 16 * 1024 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -29,10 +38,14 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
     compress.init_app(app)
+    limiter.init_app(app)
     init_celery(app, settings)
+    init_live_updates(app, settings)
     register_error_handlers(app)
     configure_openapi(app)
     register_blueprints(app)
+    app.cli.add_command(create_organisation_command)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
     # Flask runs these in reverse order, so row locks are released before compression starts.
     app.after_request(commit_successful_request)
     return app
@@ -50,9 +63,14 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_pre_ping": True,
+            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
             # Keeps readings and e-mail addresses out of logged database errors.
             "hide_parameters": True,
         },
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_CLIENT_OPTIONS
+        | {"key_prefix": f"{settings.redis_key_prefix}:limits"},
         "MAIL_SERVER": settings.smtp_host,
         "MAIL_PORT": settings.smtp_port,
         "MAIL_USE_TLS": settings.smtp_use_tls,
@@ -63,4 +81,7 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
 
 
 def register_blueprints(app: APIFlask) -> None:
-    pass
+    app.register_blueprint(auth_blueprint)
+    app.register_blueprint(health_blueprint)
+    app.register_blueprint(projects_blueprint)
+    app.register_blueprint(team_blueprint)

@@ -1,9 +1,18 @@
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
 
+from plenum.extensions import REDIS_CLIENT_OPTIONS
 from plenum.settings import Settings
+
+BEAT_SCHEDULE = {
+    "delete-expired-credentials": {
+        "task": "plenum.auth.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
@@ -15,7 +24,20 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            # A request that queues a task fails at once if Redis is down.
+            "max_retries": 0,
+            **REDIS_CLIENT_OPTIONS,
+        },
+        task_publish_retry=False,
+        # A worker reconnects for as long as it takes.
+        broker_connection_max_retries=None,
+        # A task that a stopped worker had started runs again, so tasks must be repeatable.
+        task_acks_late=True,
+        # A sign-in code must not wait behind a report while another process is idle.
+        worker_prefetch_multiplier=1,
+        beat_schedule=BEAT_SCHEDULE,
         task_ignore_result=True,
     )
     celery.set_default()

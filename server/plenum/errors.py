@@ -3,9 +3,13 @@
 from enum import StrEnum, auto
 from typing import Any
 
+import kombu.exceptions
+import redis
+import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
-from apiflask.types import ResponseReturnValueType
+from apiflask.types import ResponseHeaderType
 from pydantic import BaseModel
+from werkzeug.exceptions import InternalServerError
 
 
 class ErrorCode(StrEnum):
@@ -69,15 +73,22 @@ CODE_BY_STATUS = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.REQUEST_TOO_LARGE,
     429: ErrorCode.RATE_LIMITED,
-    500: ErrorCode.INTERNAL_ERROR,
 }
 
+OUTAGE_ERRORS = (
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+    redis.ConnectionError,
+    redis.TimeoutError,
+    kombu.exceptions.OperationalError,
+)
 
-def render_api_error(error: ApiError) -> ResponseReturnValueType:
+
+def render_api_error(error: ApiError) -> tuple[dict[str, Any], int]:
     return ErrorBody(error=error.description).model_dump(mode="json"), error.status
 
 
-def render_http_error(error: HTTPError) -> ResponseReturnValueType:
+def render_http_error(error: HTTPError) -> tuple[dict[str, Any], int, ResponseHeaderType]:
     description = ErrorDescription(
         code=CODE_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST),
         message=error.message or "",
@@ -87,6 +98,16 @@ def render_http_error(error: HTTPError) -> ResponseReturnValueType:
     return body, error.status_code, error.headers
 
 
+def render_unhandled_error(error: InternalServerError) -> tuple[dict[str, Any], int]:
+    # A device counts a 500 as a refusal of its item, and retries a 503 without counting.
+    if isinstance(error.original_exception, OUTAGE_ERRORS):
+        return render_api_error(
+            ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL or Redis is unavailable")
+        )
+    return render_api_error(ApiError(500, ErrorCode.INTERNAL_ERROR, error.name))
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, render_api_error)
+    app.register_error_handler(InternalServerError, render_unhandled_error)
     app.error_processor(render_http_error)

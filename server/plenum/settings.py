@@ -1,6 +1,7 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from limits import parse_many
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,3 +23,15 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+    sign_in_address_limit: str = "5/15 minutes;20/day"
+    sign_in_client_limit: str = "60/15 minutes"
+    # The number of reverse proxies whose X-Forwarded-For entries are trusted.
+    proxy_count: int = Field(default=0, ge=0)
+    log_exception_messages: bool = False
+
+    @field_validator("sign_in_address_limit", "sign_in_client_limit")
+    @classmethod
+    def validate_rate_limit(cls, rate_limit: str) -> str:
+        # Flask-Limiter logs a limit that it cannot parse, and then applies none.
+        parse_many(rate_limit)
+        return rate_limit

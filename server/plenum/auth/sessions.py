@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import contains_eager
 
 from plenum.extensions import db, get_settings
@@ -19,6 +19,14 @@ def start_session(user: User) -> str:
     db.session.add(session)
     db.session.flush()
     return encode_token(session)
+
+
+def end_session(session: UserSession) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session.id))
+
+
+def end_user_sessions(user: User) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.user_id == user.id))
 
 
 def renew_session(session: UserSession, token: str) -> str | None:

@@ -1,6 +1,7 @@
 from flask import Flask
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError
 
 from plenum.auth.sessions import find_session
 from plenum.errors import ErrorCode
@@ -13,7 +14,7 @@ MAX_MESSAGE_BYTES = 4096
 
 
 def init_live_updates(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         # Long polling needs sticky sessions, which gunicorn's workers do not have.

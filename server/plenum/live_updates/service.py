@@ -21,7 +21,8 @@ def notify_project_changed(project_id: UUID, extra_user_ids: Iterable[UUID] = ()
 def emit_project_changed(project_id: UUID, extra_user_ids: list[UUID]) -> None:
     # Socket.IO treats an empty room list as a broadcast.
     if rooms := list_recipient_rooms(project_id, extra_user_ids):
-        socketio.emit("project_changed", {"project_id": str(project_id)}, to=rooms)
+        payload = {"project_id": str(project_id)}
+        socketio.emit("project_changed", payload, to=rooms)  # type: ignore[arg-type]
 
 
 def list_recipient_rooms(project_id: UUID, extra_user_ids: list[UUID]) -> list[str]:
