@@ -5,7 +5,7 @@ import { selectResponseCopies } from "./repositories/responseRepository";
 import { selectSyncItems } from "./repositories/syncItemRepository";
 import type { ResponseCopy, ResponsesByNodeId, ResponseSyncItem } from "./types";
 
-export function displayResponseCopy({ server_rev, ...copy }: ResponseCopy): DisplayedResponse {
+function displayResponseCopy({ server_rev, ...copy }: ResponseCopy): DisplayedResponse {
   return { ...copy, base_rev: server_rev, sync_state: null };
 }
 

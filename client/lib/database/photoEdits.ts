@@ -13,7 +13,7 @@ import { createSyncItemFields } from "./syncItems";
 import type { PhotoSyncItem, ResponseTarget, SavedResponses } from "./types";
 import type { UserDatabase } from "./userDatabase";
 
-export async function writePhotoIds(
+async function writePhotoIds(
   sql: SqlConnection,
   database: UserDatabase,
   projectId: string,

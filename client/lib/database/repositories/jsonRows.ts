@@ -30,8 +30,9 @@ export async function runWithRows(
   statement: string,
   parameters: SqlValue[],
   rows: readonly unknown[],
-): Promise<void> {
-  if (rows.length > 0) await sql.run(statement, [...parameters, JSON.stringify(rows)]);
+): Promise<{ changes: number }> {
+  if (rows.length === 0) return { changes: 0 };
+  return sql.run(statement, [...parameters, JSON.stringify(rows)]);
 }
 
 /** A WHERE condition for the rows of nodeIds, or of the whole project if nodeIds is omitted. */

@@ -72,8 +72,9 @@ export function selectConflictNodeIds(sql: SqlConnection, projectId: string): Pr
 }
 
 export function countSyncItemsByEntity(sql: SqlConnection, projectId: string) {
-  return sql.getAll<{ entity: SyncEntity; count: number }>(
-    "SELECT entity, count(*) AS count FROM sync_items WHERE project_id = ? GROUP BY entity",
+  return sql.getAll<{ entity: SyncEntity; count: number; refusedCount: number }>(
+    `SELECT entity, count(*) AS count, count(last_error) AS refusedCount
+     FROM sync_items WHERE project_id = ? GROUP BY entity`,
     [projectId],
   );
 }
