@@ -1,9 +1,9 @@
-// With the u flag, the surrogate range matches only code units that are not part of a pair.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// The u flag is avoided: Babel's translation of it also consumes the character before a surrogate.
+const SURROGATE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Removes U+0000 and lone surrogates, which PostgreSQL cannot store. */
 export function sanitiseText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "");
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, "$1");
 }
 
 /** Counts as Python and PostgreSQL do; String.length counts an emoji twice. */
