@@ -42,9 +42,13 @@ def renew_session(session: UserSession, token: str) -> str | None:
     return encode_token(session)
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(session: UserSession) -> str:
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
 def find_session(token: str) -> UserSession | None:
@@ -52,7 +56,7 @@ def find_session(token: str) -> UserSession | None:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            load_signing_key(),
             [TOKEN_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
