@@ -9,6 +9,8 @@ type SyncItemRow = Omit<SyncItem, "payload" | "last_error"> & {
   last_error: string | null;
 };
 
+/** Its parameter is a project id, or null for every project. */
+const PROJECT_CONDITION = "project_id = coalesce(?, project_id)";
 const ID_CONDITION = "id IN (SELECT value FROM json_each(?))";
 
 async function selectWhere<Item extends SyncItem>(
@@ -56,14 +58,43 @@ export function selectRecordItemPage(
   afterSequence: number,
   limit: number,
 ) {
-  const condition = `
-    sequence > ? AND entity IN ('response', 'node') AND project_id = coalesce(?, project_id)`;
+  const condition = `sequence > ? AND entity IN ('response', 'node') AND ${PROJECT_CONDITION}`;
   return selectWhere<SyncItemOf<"response" | "node">>(
     sql,
     condition,
     [afterSequence, projectId],
     limit,
   );
+}
+
+export async function countSendableRecordItems(sql: SqlConnection, projectId: string | null) {
+  const [row] = await sql.getAll<{ count: number }>(
+    `SELECT count(*) AS count FROM sync_items
+     WHERE entity IN ('response', 'node') AND state IN ('pending', 'sent') AND ${PROJECT_CONDITION}`,
+    [projectId],
+  );
+  return row?.count ?? 0;
+}
+
+/** Pending photos, except those that wait for their response to be accepted. */
+export function selectUploadablePhotoItems(sql: SqlConnection, projectId: string | null) {
+  const condition = `
+    entity = 'photo' AND state = 'pending' AND ${PROJECT_CONDITION} AND (
+      payload ->> 'is_referenced' OR NOT EXISTS (
+        SELECT 1 FROM sync_items AS response
+        WHERE (response.project_id, response.entity, response.node_id, response.step_key)
+          = (sync_items.project_id, 'response', sync_items.node_id, sync_items.step_key)
+      )
+    )`;
+  return selectWhere<SyncItemOf<"photo">>(sql, condition, [projectId]);
+}
+
+/** Submit items that are the only unsynced item of their project. */
+export function selectSendableSubmitItems(sql: SqlConnection, projectId: string | null) {
+  const condition = `
+    entity = 'submit' AND ${PROJECT_CONDITION}
+    AND project_id IN (SELECT id FROM projects WHERE unsynced_count = 1)`;
+  return selectWhere<SyncItemOf<"submit">>(sql, condition, [projectId]);
 }
 
 export function selectConflictNodeIds(sql: SqlConnection, projectId: string): Promise<string[]> {
