@@ -11,6 +11,7 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_TAG_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 20;
 
+export const MIN_CHOICES_PER_STEP = 2;
 export const MAX_CHOICES_PER_STEP = 50;
 export const MAX_STEPS_PER_VERSION = 200;
 export const MAX_PHOTOS_PER_RESPONSE = 10;

@@ -1,3 +1,5 @@
+import type { Step } from "./entities";
+
 export type Quantity =
   | "airflow"
   | "water_flow"
@@ -49,6 +51,11 @@ export function getQuantity(unit: string): Quantity | null {
 
 export function allowsNegative(unit: string): boolean {
   return getQuantity(unit) === "pressure";
+}
+
+/** A calculated result may be negative in any unit, and so may its design value. */
+export function allowsNegativeDesign({ input, unit }: Pick<Step, "input" | "unit">): boolean {
+  return input === "calculated" || allowsNegative(unit);
 }
 
 /** A free-text unit is summable, because its quantity is unknown. */

@@ -31,6 +31,10 @@ class ErrorCode(StrEnum):
     # Templates
     TEMPLATE_ARCHIVED = auto()
     TEMPLATE_VERSION_CONFLICT = auto()
+    PROJECT_NOT_OPEN = auto()
+    # Schedule import
+    UNREADABLE_SCHEDULE = auto()
+    INVALID_SCHEDULE = auto()
     # Project status
     INVALID_STATUS_CHANGE = auto()
     PROJECT_CHANGED = auto()

@@ -1,5 +1,7 @@
 from enum import StrEnum, auto
 
+from plenum.domain.enums import StepInput
+
 
 class Quantity(StrEnum):
     AIRFLOW = auto()
@@ -44,6 +46,11 @@ def get_quantity(unit: str) -> Quantity | None:
 
 def allows_negative(unit: str) -> bool:
     return get_quantity(unit) == Quantity.PRESSURE
+
+
+def allows_negative_design(step_input: StepInput, unit: str) -> bool:
+    """A calculated result may be negative in any unit, and so may its design value."""
+    return step_input == StepInput.CALCULATED or allows_negative(unit)
 
 
 def is_summable(unit: str) -> bool:
