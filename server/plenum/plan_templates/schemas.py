@@ -54,9 +54,12 @@ class TemplateReply(Schema):
     latest_version: TemplateVersionReply
 
 
-class TemplateCatalogue(Schema):
-    templates_revision: str
+class TemplateList(Schema):
     templates: list[TemplateReply]
+
+
+class TemplateCatalogue(TemplateList):
+    templates_revision: str
 
 
 class OutdatedProject(Schema):
