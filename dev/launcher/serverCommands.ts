@@ -31,6 +31,8 @@ export function buildApiCommand(address: string, workerCount: number): Command {
     `--bind=${address}`,
     // Open sockets would otherwise delay each stop by 30 s.
     "--graceful-timeout=1",
+    // Its default path would be shared by servers that run side by side.
+    "--no-control-socket",
     "plenum_dev.preview_app:app",
   ];
 }
