@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { spaceScale } from "@/constants";
 
@@ -25,6 +26,10 @@ interface ActionMenuSheetProps {
 }
 
 export function ActionMenuSheet({ actions, ...sheetProps }: ActionMenuSheetProps) {
+  useEffect(() => {
+    if (sheetProps.isVisible) Keyboard.dismiss();
+  }, [sheetProps.isVisible]);
+
   function handleActionPress(action: MenuAction) {
     sheetProps.onClose();
     action.onPress();

@@ -11,7 +11,7 @@ import { controlSizes, spaceScale } from "@/constants";
 import { useBottomInset } from "./ActionBar";
 
 /** Leaves room under the caret for the KeyboardBar and the field's error message. */
-const CARET_BOTTOM_OFFSET = controlSizes.keyboardBar + 64;
+export const CARET_BOTTOM_OFFSET = controlSizes.keyboardBar + 64;
 
 interface FormScrollViewProps extends KeyboardAwareScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
