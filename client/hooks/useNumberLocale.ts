@@ -1,0 +1,8 @@
+import type { NumberLocale } from "@/domain/entities";
+import { getNumberLocale } from "@/store/device";
+
+import { useAppDispatch } from "./useAppStore";
+
+export function useNumberLocale(): NumberLocale {
+  return useAppDispatch()(getNumberLocale());
+}

@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useAppSelector } from "@/hooks/useAppStore";
+import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
+import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
+import { SignInScreen } from "@/screens/SignIn/SignInScreen";
+import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
+import { selectIsAuthor } from "@/store/session/sessionSlice";
+
+import type { AppRouteParams } from "./routes";
+import { TabsNavigator } from "./TabsNavigator";
+
+const Stack = createNativeStackNavigator<AppRouteParams>();
+
+const MODAL_OPTIONS = { presentation: "fullScreenModal" } as const;
+
+interface AppNavigatorProps {
+  isSignedIn: boolean;
+}
+
+export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
+  const isAuthor = useAppSelector(selectIsAuthor);
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabsNavigator} />
+          <Stack.Screen name="ProjectTree" component={ProjectTreeScreen} />
+          <Stack.Screen name="Submit" component={SubmitScreen} />
+          <Stack.Screen name="PlanUpdate" component={PlanUpdateScreen} options={MODAL_OPTIONS} />
+        </Stack.Group>
+      )}
+      {isAuthor && <Stack.Group>{null}</Stack.Group>}
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={isSignedIn ? MODAL_OPTIONS : {}}
+      />
+    </Stack.Navigator>
+  );
+}

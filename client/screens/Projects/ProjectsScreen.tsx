@@ -1,0 +1,151 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  ActionBar,
+  AppButton,
+  ConnectivityNotice,
+  createSelectOptions,
+  FilterPill,
+  FilterPillRow,
+  GradientHeader,
+  ScreenLayout,
+  SearchField,
+  SelectPill,
+  useToast,
+} from "@/components";
+import { spaceScale } from "@/constants";
+import { PROJECT_STATUS_LABELS, WORK_TYPE_LABELS } from "@/domain/labels";
+import { useAccount } from "@/hooks/useAccount";
+import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useAppStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { describeError } from "@/lib/api/errorMessages";
+import type { TabScreenProps } from "@/navigation/routes";
+import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
+import { SessionExpiredNotice } from "@/screens/shared/SessionExpiredNotice";
+import { SyncNoticeList } from "@/screens/shared/SyncNoticeList";
+import { selectIsOnline } from "@/store/device";
+import { selectProjects } from "@/store/projects/projectsSlice";
+import { selectSyncState } from "@/store/sync/syncSlice";
+import { syncNow } from "@/store/sync/syncThunks";
+
+import { EMPTY_PROJECT_FILTERS, filterProjects } from "./filterProjects";
+import { NoProjectsMessage } from "./NoProjectsMessage";
+import { ProjectListItem } from "./ProjectListItem";
+
+const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
+const STATUS_OPTIONS = createSelectOptions(PROJECT_STATUS_LABELS);
+
+export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const showToast = useToast();
+  const account = useAccount();
+  const isOnline = useAppSelector(selectIsOnline);
+  const projects = useFocusedSelector(selectProjects);
+  const [filters, setFilters] = useState(EMPTY_PROJECT_FILTERS);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasProjects = projects.length > 0;
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await dispatch(syncNow());
+    setIsRefreshing(false);
+    const { failure } = selectSyncState(store.getState());
+    if (failure) showToast({ tone: "danger", message: describeError(failure) });
+  }
+
+  const header = (
+    <GradientHeader
+      title="Projects"
+      overline={account.org_name}
+      trailing={<ConnectivityNotice isOnline={isOnline} />}
+    >
+      {hasProjects && (
+        <SearchField
+          placeholder="Search name or site"
+          value={filters.searchText}
+          onChangeText={(searchText) => setFilters({ ...filters, searchText })}
+        />
+      )}
+    </GradientHeader>
+  );
+
+  const footer = account.role === "author" && hasProjects && (
+    <ActionBar>
+      <AppButton
+        label="New project"
+        icon="plus"
+        style={styles.newButton}
+        onPress={() => navigation.navigate("ProjectForm", {})}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      {hasProjects && (
+        <View style={styles.filters}>
+          <FilterPillRow>
+            <FilterPill
+              label="All"
+              count={projects.length}
+              isSelected={filters.workType === null && filters.status === null}
+              onPress={() => setFilters(EMPTY_PROJECT_FILTERS)}
+            />
+            <SelectPill
+              label="Work type"
+              allLabel="All work types"
+              options={WORK_TYPE_OPTIONS}
+              value={filters.workType}
+              onChange={(workType) => setFilters({ ...filters, workType })}
+            />
+            <SelectPill
+              label="Status"
+              allLabel="All statuses"
+              options={STATUS_OPTIONS}
+              value={filters.status}
+              onChange={(status) => setFilters({ ...filters, status })}
+            />
+          </FilterPillRow>
+        </View>
+      )}
+      <FlashList
+        data={filterProjects(projects, filters)}
+        keyExtractor={(project) => project.id}
+        renderItem={({ item }) => <ProjectListItem project={item} />}
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={[styles.list, !hasProjects && styles.listWithoutFilters]}
+        ListHeaderComponent={
+          <View style={styles.notices}>
+            <SessionExpiredNotice />
+            <LowStorageNotice />
+            <SyncNoticeList />
+            <View />
+          </View>
+        }
+        ListEmptyComponent={
+          <NoProjectsMessage
+            isFiltered={hasProjects}
+            onClearFilters={() => setFilters(EMPTY_PROJECT_FILTERS)}
+            onRefresh={handleRefresh}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: spaceScale.sm, paddingBottom: spaceScale.xs },
+  list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
+  listWithoutFilters: { paddingTop: spaceScale.lg },
+  // The empty last child turns the gap into a bottom margin only when a notice is shown.
+  notices: { gap: spaceScale.md },
+  newButton: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import type { Project, ProjectStatus, WorkType } from "@/domain/entities";
+
+export interface ProjectFilters {
+  searchText: string;
+  workType: WorkType | null;
+  status: ProjectStatus | null;
+}
+
+export const EMPTY_PROJECT_FILTERS: ProjectFilters = {
+  searchText: "",
+  workType: null,
+  status: null,
+};
+
+/** Work that is under way comes first, and finished work last. */
+const STATUS_ORDER: ProjectStatus[] = ["in_progress", "assigned", "submitted", "draft", "complete"];
+
+function compareProjects(left: Project, right: Project): number {
+  const statusDifference = STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status);
+  return statusDifference || left.name.localeCompare(right.name);
+}
+
+/** Returns the matching projects in display order. */
+export function filterProjects<Item extends Project>(
+  projects: Item[],
+  filters: ProjectFilters,
+): Item[] {
+  const searchText = filters.searchText.trim().toLowerCase();
+  return projects
+    .filter(
+      (project) =>
+        (filters.workType === null || project.work_type === filters.workType) &&
+        (filters.status === null || project.status === filters.status) &&
+        `${project.name} ${project.site}`.toLowerCase().includes(searchText),
+    )
+    .sort(compareProjects);
+}

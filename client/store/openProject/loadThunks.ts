@@ -1,0 +1,68 @@
+// The database is a FIFO queue. Each result is dispatched as soon as it arrives, so the state
+// receives loads and saves in the order in which the database ran them.
+
+import { getProjectTree, getResponses, type UserDatabase } from "@/lib/database";
+
+import type { AppThunk } from "../types";
+import {
+  projectLoaded,
+  projectLoadFailed,
+  projectOpened,
+  responsesLoaded,
+  responsesRetained,
+} from "./actions";
+import { selectOpenProjectId } from "./selectors";
+
+/** Runs task with the database and the id of the open project. */
+export function withOpenProject<Result>(
+  task: (database: UserDatabase, projectId: string) => Result,
+): AppThunk<Result> {
+  return (_dispatch, getState, services) => {
+    const projectId = selectOpenProjectId(getState());
+    if (projectId === null) throw new Error("openProject.projectId is null: no project is open");
+    return task(services.getSession().database, projectId);
+  };
+}
+
+function loadResponses(nodeIds: string[]): AppThunk {
+  return (dispatch) =>
+    dispatch(
+      withOpenProject(async (database, projectId) => {
+        if (nodeIds.length === 0) return;
+        const responses = await getResponses(database, projectId, nodeIds);
+        dispatch(responsesLoaded({ projectId, responses }));
+      }),
+    );
+}
+
+export function reloadOpenProject(): AppThunk {
+  return (dispatch, getState, { adapters }) =>
+    dispatch(
+      withOpenProject(async (database, projectId) => {
+        try {
+          dispatch(projectLoaded({ projectId, ...(await getProjectTree(database, projectId)) }));
+          const { retainedNodeIdsByHolderId } = getState().openProject;
+          await dispatch(loadResponses(Object.values(retainedNodeIdsByHolderId).flat()));
+        } catch (error) {
+          adapters.crashReporter.reportError(error);
+          dispatch(projectLoadFailed({ projectId }));
+        }
+      }),
+    );
+}
+
+export function openProject(projectId: string): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectOpenProjectId(getState()) === projectId) return;
+    dispatch(projectOpened(projectId));
+    await dispatch(reloadOpenProject());
+  };
+}
+
+/** Loads the responses of nodeIds, and keeps them current until holderId retains other nodes. */
+export function retainResponses(holderId: string, nodeIds: readonly string[]): AppThunk {
+  return (dispatch) => {
+    dispatch(responsesRetained({ holderId, nodeIds }));
+    return dispatch(loadResponses([...nodeIds]));
+  };
+}

@@ -1,0 +1,33 @@
+// An immutable map that is split by key, so that setting an entry copies one small shard. With a
+// plain object, each keystroke would copy an entry for each of the project's 5,000 nodes.
+
+const SHARD_COUNT = 64;
+
+type Shard<Value> = Record<string, Value | undefined>;
+export type ShardedMap<Value> = readonly (Shard<Value> | undefined)[];
+
+export const EMPTY_SHARDED_MAP: ShardedMap<never> = [];
+
+/** Keys are UUIDs, whose last two hexadecimal digits are evenly distributed. */
+function getShardIndex(key: string): number {
+  return (parseInt(key.slice(-2), 16) || 0) % SHARD_COUNT;
+}
+
+export function getMapValue<Value>(map: ShardedMap<Value>, key: string): Value | undefined {
+  return map[getShardIndex(key)]?.[key];
+}
+
+export function setMapValues<Value>(
+  map: ShardedMap<Value>,
+  entries: readonly (readonly [string, Value | undefined])[],
+): ShardedMap<Value> {
+  const shards = [...map];
+  for (const [key, value] of entries) {
+    const index = getShardIndex(key);
+    const isCopied = shards[index] !== map[index];
+    const shard = (isCopied && shards[index]) || { ...map[index] };
+    shard[key] = value;
+    shards[index] = shard;
+  }
+  return shards;
+}

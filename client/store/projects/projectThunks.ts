@@ -1,0 +1,31 @@
+import { getLastSyncTime, listProjects, removeProjectDownload } from "@/lib/database";
+
+import { refreshFreeStorage } from "../device";
+import { reloadOpenProject } from "../openProject/loadThunks";
+import { selectOpenProjectId } from "../openProject/selectors";
+import type { AppThunk } from "../types";
+import { projectsLoaded } from "./projectsSlice";
+
+export function reloadProjects(): AppThunk {
+  return async (dispatch, _getState, services) => {
+    const { database } = services.getSession();
+    const lastSyncedAt = await getLastSyncTime(database);
+    dispatch(projectsLoaded({ lastSyncedAt, list: await listProjects(database) }));
+  };
+}
+
+/** Brings the state up to date after the database changed a project. */
+export function refreshProject(projectId: string): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectOpenProjectId(getState()) === projectId) await dispatch(reloadOpenProject());
+    await dispatch(reloadProjects());
+  };
+}
+
+export function removeDownload(projectId: string): AppThunk {
+  return async (dispatch, _getState, services) => {
+    await removeProjectDownload(services.getSession().database, projectId);
+    await dispatch(refreshProject(projectId));
+    await dispatch(refreshFreeStorage());
+  };
+}
