@@ -12,9 +12,11 @@ from plenum.extensions import REDIS_CLIENT_OPTIONS, compress, db, limiter, mail,
 from plenum.health.routes import blueprint as health_blueprint
 from plenum.live_updates.server import init_live_updates
 from plenum.openapi import configure_openapi
+from plenum.photos.routes import blueprint as photos_blueprint
 from plenum.plan_templates.routes import blueprint as plan_templates_blueprint
 from plenum.projects.routes import blueprint as projects_blueprint
 from plenum.settings import Settings
+from plenum.sync.routes import blueprint as sync_blueprint
 from plenum.team.commands import create_organisation_command
 from plenum.team.routes import blueprint as team_blueprint
 from plenum.transactions import commit_successful_request
@@ -84,6 +86,8 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
 def register_blueprints(app: APIFlask) -> None:
     app.register_blueprint(auth_blueprint)
     app.register_blueprint(health_blueprint)
+    app.register_blueprint(photos_blueprint)
     app.register_blueprint(plan_templates_blueprint)
     app.register_blueprint(projects_blueprint)
+    app.register_blueprint(sync_blueprint)
     app.register_blueprint(team_blueprint)

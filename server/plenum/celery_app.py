@@ -8,6 +8,14 @@ from plenum.extensions import REDIS_CLIENT_OPTIONS
 from plenum.settings import Settings
 
 BEAT_SCHEDULE = {
+    "delete-orphaned-files": {
+        "task": "plenum.photos.tasks.delete_orphaned_files",
+        "schedule": timedelta(hours=6),
+    },
+    "queue-missing-thumbnails": {
+        "task": "plenum.photos.tasks.queue_missing_thumbnails",
+        "schedule": timedelta(hours=6),
+    },
     "delete-expired-credentials": {
         "task": "plenum.auth.tasks.delete_expired_credentials",
         "schedule": timedelta(hours=1),

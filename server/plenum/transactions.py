@@ -26,6 +26,13 @@ def commit_transaction() -> None:
             logger.exception("after-commit callback failed")
 
 
+def begin_snapshot() -> None:
+    """Commit, and start a transaction in which every query sees the same committed data."""
+    commit_transaction()
+    db.session.expire_all()
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def commit_successful_request(response: Response) -> Response:
     if response.status_code < 400:
         commit_transaction()

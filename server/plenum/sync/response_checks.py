@@ -1,0 +1,79 @@
+"""Checks response items against the records that they name, loaded once for the whole batch."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Self
+from uuid import UUID
+
+from sqlalchemy import select
+
+from plenum.bulk_sql import match_any_id
+from plenum.domain.responses import compute_response_id, find_response_violation
+from plenum.errors import ApiError, ErrorCode
+from plenum.extensions import db
+from plenum.models import EquipmentNode, Photo, Project, ProjectTemplate, Step, TemplateVersion
+from plenum.sync.push_schemas import ResponseItem
+
+
+@dataclass(frozen=True)
+class ResponseChecker:
+    project_id: UUID
+    # Deleted nodes included.
+    node_ids: set[UUID]
+    # From any version of any template that the project has ever used.
+    steps_by_id: dict[UUID, Step]
+    project_id_by_photo_id: dict[UUID, UUID]
+
+    @classmethod
+    def load_for_items(cls, project: Project, items: Sequence[ResponseItem]) -> Self:
+        payloads = [item.payload for item in items]
+        node_ids = db.session.scalars(
+            select(EquipmentNode.id).where(
+                EquipmentNode.project_id == project.id,
+                match_any_id(EquipmentNode.id, {payload.node_id for payload in payloads}),
+            )
+        )
+        steps = db.session.scalars(
+            select(Step)
+            .join(TemplateVersion)
+            .join(ProjectTemplate, ProjectTemplate.template_id == TemplateVersion.template_id)
+            .where(
+                ProjectTemplate.project_id == project.id,
+                match_any_id(Step.id, {payload.step_id for payload in payloads}),
+            )
+        )
+        photo_ids = {photo_id for payload in payloads for photo_id in payload.photo_ids}
+        return cls(
+            project_id=project.id,
+            node_ids=set(node_ids),
+            steps_by_id={step.id: step for step in steps},
+            project_id_by_photo_id=load_photo_projects(photo_ids),
+        )
+
+    def find_error(self, item: ResponseItem) -> ApiError | None:
+        payload = item.payload
+        if payload.node_id not in self.node_ids:
+            return ApiError(404, ErrorCode.NOT_FOUND, f"node {payload.node_id} does not exist")
+        step = self.steps_by_id.get(payload.step_id)
+        if step is None:
+            return ApiError(404, ErrorCode.NOT_FOUND, f"step {payload.step_id} does not exist")
+        if step.step_key != payload.step_key:
+            message = f"step_key of step {step.id} is {step.step_key}, got {payload.step_key}"
+            return ApiError(422, ErrorCode.INVALID_REQUEST, message, {"field": "step_key"})
+        if item.entity_id != compute_response_id(payload.node_id, payload.step_key):
+            message = "entity_id must be the UUIDv5 of node_id and step_key"
+            return ApiError(422, ErrorCode.INVALID_REQUEST, message, {"field": "entity_id"})
+        if violation := find_response_violation(step, payload):
+            details = {"field": violation.field, "reason": violation.code}
+            return ApiError(422, ErrorCode.INVALID_RESPONSE, violation.message, details)
+        for photo_id in payload.photo_ids:
+            if self.project_id_by_photo_id.get(photo_id, self.project_id) != self.project_id:
+                return ApiError(404, ErrorCode.NOT_FOUND, f"photo {photo_id} does not exist")
+        return None
+
+
+def load_photo_projects(photo_ids: set[UUID]) -> dict[UUID, UUID]:
+    if not photo_ids:
+        return {}
+    query = select(Photo.id, Photo.project_id).where(match_any_id(Photo.id, photo_ids))
+    return dict(db.session.execute(query).all())
