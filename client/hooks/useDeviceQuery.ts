@@ -15,6 +15,7 @@ interface QueryResult<Data> {
 /** Reads from the device database, and again when `query` changes or a sync changes the data. */
 export function useDeviceQuery<Data>(
   query: AppThunk<Promise<Data>>,
+  { isPaused = false } = {},
 ): QueryResult<Data> & { reload(): void } {
   const dispatch = useAppDispatch();
   const projectReloadCount = useAppSelector(selectReloadCount);
@@ -22,6 +23,7 @@ export function useDeviceQuery<Data>(
   const [result, setResult] = useState<QueryResult<Data>>({ data: undefined, failure: null });
 
   useEffect(() => {
+    if (isPaused) return;
     let isCurrent = true;
     dispatch(query).then(
       (data) => isCurrent && setResult({ data, failure: null }),
@@ -30,7 +32,7 @@ export function useDeviceQuery<Data>(
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, query, projectReloadCount, manualReloadCount]);
+  }, [dispatch, query, isPaused, projectReloadCount, manualReloadCount]);
 
   return { ...result, reload: () => setManualReloadCount((count) => count + 1) };
 }

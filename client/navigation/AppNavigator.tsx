@@ -5,6 +5,9 @@ import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
 import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
+import { AssignScreen } from "@/screens/Assign/AssignScreen";
+import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
+import { TeamScreen } from "@/screens/Team/TeamScreen";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
 import type { AppRouteParams } from "./routes";
@@ -31,7 +34,13 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
           <Stack.Screen name="PlanUpdate" component={PlanUpdateScreen} options={MODAL_OPTIONS} />
         </Stack.Group>
       )}
-      {isAuthor && <Stack.Group>{null}</Stack.Group>}
+      {isAuthor && (
+        <Stack.Group>
+          <Stack.Screen name="ProjectForm" component={ProjectFormScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="Assign" component={AssignScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="Team" component={TeamScreen} />
+        </Stack.Group>
+      )}
       <Stack.Screen
         name="SignIn"
         component={SignInScreen}

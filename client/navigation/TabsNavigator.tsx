@@ -9,6 +9,7 @@ import { fontFamilies, textStyles } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ProjectsScreen } from "@/screens/Projects/ProjectsScreen";
+import { SettingsScreen } from "@/screens/Settings/SettingsScreen";
 import { selectUnsyncedCount } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
@@ -62,6 +63,7 @@ export function TabsNavigator() {
     >
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
       {isAuthor && null}
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

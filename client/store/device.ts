@@ -48,3 +48,7 @@ export function refreshFreeStorage(): AppThunk {
 export function getNumberLocale(): AppThunk<NumberLocale> {
   return (_dispatch, _getState, { adapters }) => adapters.numberLocale;
 }
+
+export function getAppVersion(): AppThunk<string> {
+  return (_dispatch, _getState, { adapters }) => adapters.appVersion;
+}

@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: AppScreenProps<"SignIn">) {
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const account = useAppSelector(selectAccount);
-  const [isRenewal] = useState(account !== null);
+  const isRenewal = account !== null;
   const [email, setEmail] = useState(account?.email ?? "");
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -37,8 +37,8 @@ export function SignInScreen({ navigation }: AppScreenProps<"SignIn">) {
   }
 
   function handleSignedIn() {
-    // After a first sign-in, or one as another user, the navigator has removed this screen.
-    if (isRenewal && navigation.isFocused()) navigation.goBack();
+    // After a first sign-in, or one as another user, the sign-in gate has removed this screen.
+    if (email === account?.email && navigation.isFocused()) navigation.goBack();
   }
 
   return (

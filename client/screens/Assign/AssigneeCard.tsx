@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { CheckboxRow, SurfaceCard, useThemeTokens, UserInitials } from "@/components";
+import { spaceScale } from "@/constants";
+import type { TeamMember } from "@/store/team/teamApi";
+
+import { formatMemberName, getMemberStatus } from "../shared/team/memberAppearance";
+
+interface AssigneeCardProps {
+  member: TeamMember;
+  isCurrentUser: boolean;
+  isSelected: boolean;
+  onChange(isSelected: boolean): void;
+}
+
+export function AssigneeCard({ member, isCurrentUser, isSelected, onChange }: AssigneeCardProps) {
+  const { colors } = useThemeTokens();
+  const status = getMemberStatus(member);
+  return (
+    <SurfaceCard outlineColor={isSelected ? colors.primary : undefined} style={styles.card}>
+      <CheckboxRow
+        label={formatMemberName(member, isCurrentUser)}
+        description={status.label}
+        value={isSelected}
+        onValueChange={onChange}
+        leading={<UserInitials name={member.display_name} tone={status.tone} />}
+      />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: spaceScale.sm } });

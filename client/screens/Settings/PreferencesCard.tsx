@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+
+import {
+  createSelectOptions,
+  DividerLine,
+  ListRow,
+  SegmentedControl,
+  SurfaceCard,
+  SwitchRow,
+  useToast,
+} from "@/components";
+import { spaceScale } from "@/constants";
+import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { describeError } from "@/lib/api/errorMessages";
+import { savePreferences, selectPreferences, type Preferences } from "@/store/preferences";
+
+const APPEARANCE_OPTIONS = createSelectOptions<Preferences["appearance"]>({
+  system: "System",
+  light: "Light",
+  dark: "Dark",
+});
+
+export function PreferencesCard() {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { appearance, isAutomaticSyncEnabled } = useAppSelector(selectPreferences);
+
+  function handleChange(changes: Partial<Preferences>) {
+    dispatch(savePreferences(changes)).catch((error: unknown) =>
+      showToast({ message: describeError(error), tone: "danger" }),
+    );
+  }
+
+  return (
+    <SurfaceCard isFlush>
+      <SwitchRow
+        label="Automatic sync"
+        description={
+          isAutomaticSyncEnabled
+            ? "Sends your work when there is a connection"
+            : "Your work waits until you tap Sync now"
+        }
+        icon="refresh-cw"
+        value={isAutomaticSyncEnabled}
+        onValueChange={(value) => handleChange({ isAutomaticSyncEnabled: value })}
+      />
+      <DividerLine />
+      <ListRow title="Appearance" icon="moon" />
+      <View style={styles.appearance}>
+        <SegmentedControl
+          accessibilityLabel="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={(value) => handleChange({ appearance: value })}
+        />
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  appearance: { paddingHorizontal: spaceScale.lg, paddingBottom: spaceScale.lg },
+});

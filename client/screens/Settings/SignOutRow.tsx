@@ -1,0 +1,65 @@
+import { useState } from "react";
+
+import { ListRow, useConfirmation, useToast, type ConfirmationOptions } from "@/components";
+import { formatCount } from "@/domain/countFormat";
+import { useAccount } from "@/hooks/useAccount";
+import { useAppDispatch } from "@/hooks/useAppStore";
+import { describeError } from "@/lib/api/errorMessages";
+import { countUnsyncedData, signOut, type UnsyncedData } from "@/store/session/sessionThunks";
+
+function buildConfirmation(
+  { changeCount, draftCount }: UnsyncedData,
+  email: string,
+): ConfirmationOptions {
+  if (changeCount + draftCount === 0) {
+    return {
+      title: "Sign out?",
+      message: "Everything is synced. Your downloaded projects will be removed from this device.",
+      confirmLabel: "Sign out",
+      icon: "log-out",
+    };
+  }
+  return {
+    title: "You have unsynced work",
+    message: `It exists only on this device. It is kept here, but nobody else sees it until you sign in again as ${email} and sync.`,
+    details: [
+      ...(changeCount > 0 ? [formatCount(changeCount, "unsynced change")] : []),
+      ...(draftCount > 0 ? [formatCount(draftCount, "template draft")] : []),
+    ],
+    confirmLabel: "Sign out anyway",
+    isDestructive: true,
+  };
+}
+
+export function SignOutRow() {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirmation();
+  const showToast = useToast();
+  const { email } = useAccount();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function confirmAndSignOut() {
+    const unsyncedData = await dispatch(countUnsyncedData());
+    if (!(await confirm(buildConfirmation(unsyncedData, email)))) return;
+    setIsSigningOut(true);
+    await dispatch(signOut());
+  }
+
+  function handlePress() {
+    confirmAndSignOut().catch((error: unknown) => {
+      setIsSigningOut(false);
+      showToast({ message: describeError(error), tone: "danger" });
+    });
+  }
+
+  return (
+    <ListRow
+      title="Sign out"
+      icon="log-out"
+      isDestructive
+      hasChevron={false}
+      disabled={isSigningOut}
+      onPress={handlePress}
+    />
+  );
+}
