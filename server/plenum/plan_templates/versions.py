@@ -65,10 +65,9 @@ def assign_step_keys(template: Template, definitions: Sequence[StepDefinition]) 
 
 
 def build_step(definition: StepDefinition, sort: int, step_keys: dict[UUID, UUID]) -> Step:
-    columns = dict(definition) | {"step_key": step_keys[definition.step_key], "sort": sort}
-    calculation = columns.pop("calculation")
-    step = Step(**columns)
-    if calculation:
+    columns = {name: value for name, value in definition if name not in ("step_key", "calculation")}
+    step = Step(step_key=step_keys[definition.step_key], sort=sort, **columns)
+    if calculation := definition.calculation:
         step.calculation_operation = calculation.operation
         step.calculation_input_keys = [step_keys[key] for key in calculation.input_keys]
         step.calculation_factor = calculation.factor
