@@ -48,7 +48,13 @@ export function DetailHeader({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
+              <AppText
+                variant="caption"
+                color="textMuted"
+                align="center"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -11,7 +11,7 @@ import { controlSizes, spaceScale } from "@/constants";
 import { useBottomInset } from "./ActionBar";
 
 /** Leaves room under the caret for the KeyboardBar and the field's error message. */
-export const CARET_BOTTOM_OFFSET = controlSizes.keyboardBar + 64;
+const CARET_BOTTOM_OFFSET = controlSizes.keyboardBar + 64;
 
 interface FormScrollViewProps extends KeyboardAwareScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;

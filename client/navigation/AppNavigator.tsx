@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useAppSelector } from "@/hooks/useAppStore";
+import { DeficienciesScreen } from "@/screens/Deficiencies/DeficienciesScreen";
 import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
 import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
+import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
 import { AssignScreen } from "@/screens/Assign/AssignScreen";
 import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
 import { TeamScreen } from "@/screens/Team/TeamScreen";
@@ -30,6 +32,8 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabsNavigator} />
           <Stack.Screen name="ProjectTree" component={ProjectTreeScreen} />
+          <Stack.Screen name="TestRun" component={TestRunScreen} />
+          <Stack.Screen name="Deficiencies" component={DeficienciesScreen} />
           <Stack.Screen name="Submit" component={SubmitScreen} />
           <Stack.Screen name="PlanUpdate" component={PlanUpdateScreen} options={MODAL_OPTIONS} />
         </Stack.Group>
