@@ -283,6 +283,54 @@ def upgrade() -> None:
         op.f("ix_project_templates_template_id"), "project_templates", ["template_id"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("pdf", "xlsx", name="reportformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "ready",
+                "failed",
+                name="reportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("has_unprintable_text", sa.Boolean(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_reports_project_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requested_by"], ["users.id"], name=op.f("fk_reports_requested_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_project_id"), "reports", ["project_id"], unique=False)
+    op.create_table(
         "steps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("version_id", sa.Uuid(), nullable=False),
@@ -463,6 +511,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_node_progress_project_id"), table_name="node_progress")
     op.drop_table("node_progress")
     op.drop_table("steps")
+    op.drop_index(op.f("ix_reports_project_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_project_templates_template_id"), table_name="project_templates")
     op.drop_table("project_templates")
     op.drop_table("project_downloads")

@@ -8,6 +8,7 @@ from plenum.models.projects import (
     ProjectDownload,
     ProjectTemplate,
 )
+from plenum.models.reports import Report, ReportFormat, ReportStatus
 from plenum.models.responses import DeficiencyNumber, Photo, Response, ResponseRevision, SyncReceipt
 from plenum.models.templates import Step, Template, TemplateVersion
 
@@ -22,6 +23,9 @@ __all__ = [
     "Project",
     "ProjectDownload",
     "ProjectTemplate",
+    "Report",
+    "ReportFormat",
+    "ReportStatus",
     "Response",
     "ResponseRevision",
     "SignInCode",
