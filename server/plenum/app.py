@@ -15,6 +15,8 @@ from plenum.openapi import configure_openapi
 from plenum.photos.routes import blueprint as photos_blueprint
 from plenum.plan_templates.routes import blueprint as plan_templates_blueprint
 from plenum.projects.routes import blueprint as projects_blueprint
+from plenum.reports.routes import blueprint as reports_blueprint
+from plenum.review.routes import blueprint as review_blueprint
 from plenum.settings import Settings
 from plenum.sync.routes import blueprint as sync_blueprint
 from plenum.team.commands import create_organisation_command
@@ -89,5 +91,7 @@ def register_blueprints(app: APIFlask) -> None:
     app.register_blueprint(photos_blueprint)
     app.register_blueprint(plan_templates_blueprint)
     app.register_blueprint(projects_blueprint)
+    app.register_blueprint(reports_blueprint)
+    app.register_blueprint(review_blueprint)
     app.register_blueprint(sync_blueprint)
     app.register_blueprint(team_blueprint)

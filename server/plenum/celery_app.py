@@ -8,6 +8,10 @@ from plenum.extensions import REDIS_CLIENT_OPTIONS
 from plenum.settings import Settings
 
 BEAT_SCHEDULE = {
+    "delete-old-reports": {
+        "task": "plenum.reports.tasks.delete_old_reports",
+        "schedule": timedelta(hours=6),
+    },
     "delete-orphaned-files": {
         "task": "plenum.photos.tasks.delete_orphaned_files",
         "schedule": timedelta(hours=6),

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, or_, select
+from sqlalchemy import func, or_, select
 
+from plenum.bulk_sql import match_any_id
 from plenum.domain.enums import DeficiencyStatus, NodeKind
 from plenum.domain.tree import build_tree, can_have_template, get_path
 from plenum.extensions import db
@@ -153,7 +154,7 @@ def count_marks(project_id: UUID) -> dict[UUID, MarkCounts]:
 def count_responses(node_ids: list[UUID]) -> dict[UUID, int]:
     rows = db.session.execute(
         select(Response.node_id, func.count())
-        .where(Response.node_id == any_(literal(node_ids, ARRAY(Uuid))))
+        .where(match_any_id(Response.node_id, node_ids))
         .group_by(Response.node_id)
     )
-    return {node_id: response_count for node_id, response_count in rows}
+    return dict(rows.all())

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 
+from plenum.bulk_sql import match_any_id
 from plenum.domain.completion import evaluate_steps
 from plenum.domain.protocols import DesignValues
 from plenum.domain.tolerance import ReadingEvaluation
@@ -42,7 +43,7 @@ def load_readings(project_id: UUID, node_ids: list[UUID]) -> dict[UUID, NodeRead
     responses_by_node_id = load_responses(node_ids)
     nodes = db.session.execute(
         select(EquipmentNode.id, EquipmentNode.template_id, EquipmentNode.design_values).where(
-            EquipmentNode.id == any_(literal(node_ids, ARRAY(Uuid)))
+            match_any_id(EquipmentNode.id, node_ids)
         )
     ).all()
     versions_by_template_id = load_current_versions(project_id)
@@ -70,8 +71,8 @@ def load_current_versions(project_id: UUID) -> dict[UUID, TemplateVersion]:
 
 
 def load_answered_steps(revisions: Iterable[Revision]) -> dict[UUID, VersionedStep]:
-    step_ids = list({revision.step_id for revision in revisions})
-    version_ids = select(Step.version_id).where(Step.id == any_(literal(step_ids, ARRAY(Uuid))))
+    step_ids = {revision.step_id for revision in revisions}
+    version_ids = select(Step.version_id).where(match_any_id(Step.id, step_ids))
     versions = db.session.scalars(
         select(TemplateVersion).where(TemplateVersion.id.in_(version_ids))
     )

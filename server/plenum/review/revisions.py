@@ -7,8 +7,9 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, literal, select
+from sqlalchemy import Select, select
 
+from plenum.bulk_sql import match_any_id
 from plenum.domain.enums import DeficiencyStatus, EntryMethod
 from plenum.extensions import db
 from plenum.models import DeficiencyNumber, Photo, Response, ResponseRevision, User
@@ -69,9 +70,7 @@ def select_revisions(model: type[Response | ResponseRevision]) -> Select[*tuple[
 
 def load_responses(node_ids: list[UUID]) -> defaultdict[UUID, dict[UUID, Revision]]:
     """Return the latest revision of each response, by node id and then by step_key."""
-    query = select_revisions(Response).where(
-        Response.node_id == any_(literal(node_ids, ARRAY(Uuid)))
-    )
+    query = select_revisions(Response).where(match_any_id(Response.node_id, node_ids))
     responses: defaultdict[UUID, dict[UUID, Revision]] = defaultdict(dict)
     for response in map(Revision._make, db.session.execute(query).all()):
         responses[response.node_id][response.step_key] = response
@@ -92,6 +91,6 @@ def load_history(node_id: UUID, step_key: UUID) -> list[Revision]:
 def load_uploaded_photos(revisions: Iterable[Revision]) -> dict[UUID, Photo]:
     photo_ids = [photo_id for revision in revisions for photo_id in revision.photo_ids]
     photos = db.session.scalars(
-        select(Photo).where(Photo.id == any_(literal(photo_ids, ARRAY(Uuid))), Photo.uploaded)
+        select(Photo).where(match_any_id(Photo.id, photo_ids), Photo.uploaded)
     )
     return {photo.id: photo for photo in photos}

@@ -1,0 +1,112 @@
+"""Splits the steps of a template into bands of columns that each fit the page's width."""
+
+from dataclasses import dataclass
+
+from plenum.domain.tolerance import describe_tolerance
+from plenum.models import Step, TemplateVersion
+from plenum.reports.columns import ColumnKind, ColumnTotal, compute_totals, list_column_kinds
+from plenum.reports.pdf import styles
+from plenum.reports.pdf.blocks import Cell
+from plenum.reports.pdf.reading_cells import build_value_cell, format_column_number
+from plenum.reports.pdf.typography import measure_text
+from plenum.reports.snapshot import ReportItem
+
+# The extra point keeps rounding from wrapping text that was measured to fit.
+CELL_MARGIN = 2 * styles.CELL_PADDING + 1
+MIN_ITEM_WIDTH, MAX_ITEM_WIDTH = 62, 140
+MAX_ANSWER_WIDTH = 110
+MAX_TITLE_WORD_WIDTH = 80
+MAX_TITLE_LINE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class StepColumns:
+    step: Step
+    step_index: int
+    kinds: list[ColumnKind]
+    widths: list[float]
+    # For each item, one cell of each kind.
+    cells: list[list[Cell]]
+    totals: dict[ColumnKind, ColumnTotal]
+
+
+def describe_step(step: Step) -> str:
+    details = [step.unit, describe_tolerance(step) if len(list_column_kinds(step)) > 1 else None]
+    return "\n".join([step.label, ", ".join(detail for detail in details if detail)])
+
+
+def get_column_title(step: Step, kind: ColumnKind) -> str:
+    if len(list_column_kinds(step)) == 1:
+        return ""
+    short_titles = {ColumnKind.PERCENT: "% design", ColumnKind.DIFFERENCE: "Diff."}
+    return short_titles.get(kind, kind)
+
+
+def measure_item_width(items: list[ReportItem]) -> float:
+    title_width = max(measure_text(item.node.label, styles.CELL_STRONG) for item in items)
+    return min(max(title_width + CELL_MARGIN, MIN_ITEM_WIDTH), MAX_ITEM_WIDTH)
+
+
+def measure_step(step: Step, step_index: int, items: list[ReportItem]) -> StepColumns:
+    kinds = list_column_kinds(step)
+    cells = [
+        [build_value_cell(item.readings[step_index], kind) for kind in kinds] for item in items
+    ]
+    totals = compute_totals(items, step_index)
+    widths = []
+    for index, kind in enumerate(kinds):
+        column_cells = {row[index] for row in cells}
+        column_cells.add(Cell(get_column_title(step, kind), styles.COLUMN_SUBTITLE))
+        column_cells.update(build_total_cells(totals.get(kind, ColumnTotal()), kind))
+        width = max(measure_text(cell.text, cell.style) for cell in column_cells) + CELL_MARGIN
+        widths.append(min(width, MAX_ANSWER_WIDTH) if kind is ColumnKind.ANSWER else width)
+    scale = max(1, measure_title_width(step) / sum(widths))
+    return StepColumns(step, step_index, kinds, [width * scale for width in widths], cells, totals)
+
+
+def measure_title_width(step: Step) -> float:
+    words = describe_step(step).split()
+    word_width = max((measure_text(word, styles.COLUMN_TITLE) for word in words), default=0)
+    line_width = measure_text(step.label, styles.COLUMN_TITLE) / (MAX_TITLE_LINE_COUNT - 0.5)
+    return min(max(word_width, line_width), MAX_TITLE_WORD_WIDTH) + CELL_MARGIN
+
+
+def build_total_cells(total: ColumnTotal, kind: ColumnKind) -> tuple[Cell, Cell, Cell]:
+    """Return the cells of the sum, the average and the rows that those cover."""
+    sum_text, average_text = (
+        "" if value is None else format_column_number(value, kind)
+        for value in (total.sum, total.average)
+    )
+    return (
+        Cell(sum_text, styles.CELL_STRONG, "right"),
+        Cell(average_text, styles.CELL, "right"),
+        Cell(total.coverage, styles.CAPTION, "right"),
+    )
+
+
+def split_bands(
+    version: TemplateVersion, items: list[ReportItem], item_width: float
+) -> list[list[StepColumns]]:
+    """Use as few bands as fit, and make their widths about equal."""
+    steps = [measure_step(step, index, items) for index, step in enumerate(version.steps)]
+    band_width = styles.CONTENT_WIDTH - item_width
+    bands = pack_steps(steps, band_width)
+    while len(bands) > 1 and band_width > MIN_ITEM_WIDTH:
+        band_width -= styles.CELL_PADDING
+        narrower_bands = pack_steps(steps, band_width)
+        if len(narrower_bands) > len(bands):
+            break
+        bands = narrower_bands
+    return bands
+
+
+def pack_steps(steps: list[StepColumns], band_width: float) -> list[list[StepColumns]]:
+    bands: list[list[StepColumns]] = []
+    used_width = float("inf")
+    for step in steps:
+        if used_width + sum(step.widths) > band_width:
+            bands.append([])
+            used_width = 0
+        bands[-1].append(step)
+        used_width += sum(step.widths)
+    return bands
