@@ -10,6 +10,7 @@ from plenum.domain.enums import Role
 from plenum.extensions import db
 from plenum.settings import Settings
 from tests.support.factories import create_organisation, create_user
+from tests.support.review import ReviewedProject
 
 ADMIN_DATABASE_URL = make_url(
     os.environ.get("PLENUM_TEST_DATABASE_URL", "postgresql:///postgres")
@@ -66,3 +67,8 @@ def author(organisation):
 @pytest.fixture
 def technician(organisation):
     return create_user(organisation, role=Role.TECHNICIAN, display_name="Sam Technician")
+
+
+@pytest.fixture
+def reviewed(author, technician):
+    return ReviewedProject.create(author, technician)
