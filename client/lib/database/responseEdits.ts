@@ -107,14 +107,14 @@ export async function writeResponseEdits(
     const current = responsesByNodeId[edit.nodeId]?.[edit.step.step_key];
     const currentContent = current ?? EMPTY_RESPONSE_CONTENT;
     const content = sanitiseResponseContent({ ...currentContent, ...edit.changes });
-    if (isContentEqual(content, currentContent)) {
-      if (current) responses.set(key, current);
-      continue;
-    }
     const origin = resolveValueOrigin(edit, content, current);
     // A value kept from another template version need not fit this version's step.
     const isValueOfStep = origin.step_id === edit.step.id;
     validateContent(edit.step, isValueOfStep ? content : { ...content, value_text: null });
+    if (isContentEqual(content, currentContent)) {
+      if (current) responses.set(key, current);
+      continue;
+    }
 
     const base_rev = resolveBaseRev(edit.baseRev, ownRanges.get(key), queued.get(key));
     const entry = { entered_by: database.userId, entered_at, base_rev };

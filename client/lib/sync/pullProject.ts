@@ -60,16 +60,17 @@ export async function pullProject(context: SyncContext, projectId: string): Prom
   const { database, listener } = context;
   let since = await database.read((sql) => selectCursor(sql, projectId));
   let completedCount = 0;
+  let totalCount: number | null = null;
 
   for (;;) {
     const page: RecordPage = await (since === null
       ? fetchBundle(context, projectId, await getDeviceId(database))
-      : fetchChanges(context, projectId, since));
+      : fetchChanges(context, projectId, since, totalCount === null));
     const commit = await commitPage(context, since, page);
     if (!commit) return;
 
     completedCount += page.nodes.length + page.responses.length;
-    const totalCount = completedCount + page.remaining_count;
+    totalCount = Math.max(totalCount ?? 0, completedCount + (page.remaining_count ?? 0));
     const phase = commit.wasDownloaded ? "pull" : "download";
     listener.onProgress?.({ phase, projectId, completedCount, totalCount });
     listener.onProjectChanged?.(projectId);

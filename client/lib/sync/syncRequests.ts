@@ -5,13 +5,16 @@ import { ApiError, readFileReply } from "@/lib/api/apiError";
 import { runWithTimeout } from "@/lib/api/requestTimeout";
 import type { components } from "@/lib/api/schema.generated";
 import type { PhotoSize } from "@/lib/database/filePaths";
+import type { Refusal } from "@/lib/database/types";
 
 import type { SyncContext } from "./types";
 
 type Schemas = components["schemas"];
 export type PushItem = Schemas["PushRequest"]["items"][number];
-export type PushReply = Schemas["PushReply"];
-export type PushResult = PushReply["results"][number];
+/** The device also makes an error result itself, when a request of one item is refused. */
+export type PushResult =
+  Schemas["PushReply"]["results"][number] | { id: string; status: "error"; error: Refusal };
+export type PushReply = Pick<Schemas["PushReply"], "users"> & { results: PushResult[] };
 export type RecordPage = Schemas["RecordPage"];
 
 // These check only that a reply comes from the API: JSON from a captive portal must not be read
@@ -55,8 +58,14 @@ export function fetchBundle(context: SyncContext, project_id: string, device_id:
   );
 }
 
-export function fetchChanges(context: SyncContext, project_id: string, since: string) {
-  const params = { query: { project_id, since } };
+/** Counting is linear in the remaining records, so only the first page of a series asks for it. */
+export function fetchChanges(
+  context: SyncContext,
+  project_id: string,
+  since: string,
+  count_remaining: boolean,
+) {
+  const params = { query: { project_id, since, count_remaining } };
   return requestJson(context, recordPageShape, (client) => client.GET("/sync/pull", { params }));
 }
 
