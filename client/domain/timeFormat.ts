@@ -9,3 +9,8 @@ export function formatDateTime(timestamp: string): string {
 export function formatShortTime(timestamp: string): string {
   return format(timestamp, isToday(timestamp) ? "p" : "MMM d");
 }
+
+/** "today, 2:05 PM" for today, and "Jan 8, 2:05 PM" for any other day. */
+export function formatTimeWithDay(timestamp: string): string {
+  return isToday(timestamp) ? `today, ${format(timestamp, "p")}` : formatDateTime(timestamp);
+}

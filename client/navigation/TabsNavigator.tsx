@@ -10,6 +10,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ProjectsScreen } from "@/screens/Projects/ProjectsScreen";
 import { SettingsScreen } from "@/screens/Settings/SettingsScreen";
+import { SyncScreen } from "@/screens/Sync/SyncScreen";
 import { selectUnsyncedCount } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
@@ -63,6 +64,7 @@ export function TabsNavigator() {
     >
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
       {isAuthor && null}
+      <Tabs.Screen name="Sync" component={SyncScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

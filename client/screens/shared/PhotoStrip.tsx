@@ -74,7 +74,7 @@ export function PhotoStrip({
   );
 }
 
-function ThumbnailImage({ projectId, photoId }: { projectId: string; photoId: string }) {
+export function ThumbnailImage({ projectId, photoId }: { projectId: string; photoId: string }) {
   const { colors } = useThemeTokens();
   const { uri, failure } = usePhotoUri(projectId, photoId, "thumbnail");
   if (failure) return <MissingThumbnail icon="cloud-off" label="Not loaded" />;

@@ -38,11 +38,17 @@ const NOTICE_CONTENTS: Record<SyncNotice["kind"], NoticeContent> = {
   },
 };
 
-/** What recent syncs changed about the user's projects. */
-export function SyncNoticeList() {
-  const dispatch = useAppDispatch();
+interface SyncNoticeListProps {
+  /** A kind that the screen already shows in more detail. */
+  omittedKind?: SyncNotice["kind"];
+}
 
-  return useAppSelector(selectSyncNotices).map(({ kind, projectId, projectName }) => {
+/** What recent syncs changed about the user's projects. */
+export function SyncNoticeList({ omittedKind }: SyncNoticeListProps) {
+  const dispatch = useAppDispatch();
+  const notices = useAppSelector(selectSyncNotices).filter(({ kind }) => kind !== omittedKind);
+
+  return notices.map(({ kind, projectId, projectName }) => {
     const { describe, ...content } = NOTICE_CONTENTS[kind];
     return (
       <InlineNotice

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { ConnectivityNotice, InlineNotice } from "@/components";
+import { spaceScale } from "@/constants";
+import { useAppSelector } from "@/hooks/useAppStore";
+import { describeError } from "@/lib/api/errorMessages";
+import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
+import { SessionExpiredNotice } from "@/screens/shared/SessionExpiredNotice";
+import { SyncNoticeList } from "@/screens/shared/SyncNoticeList";
+import { selectIsOnline } from "@/store/device";
+import { selectSyncState } from "@/store/sync/syncSlice";
+
+export function SyncNotices() {
+  const isOnline = useAppSelector(selectIsOnline);
+  const failure = useAppSelector((state) => {
+    const { isSyncing, failure } = selectSyncState(state);
+    return isSyncing ? null : failure;
+  });
+  // These two failures have a notice of their own.
+  const isExplained =
+    failure?.kind === "unauthorized" || (failure?.kind === "offline" && !isOnline);
+
+  return (
+    <View style={styles.notices}>
+      <SessionExpiredNotice />
+      <ConnectivityNotice
+        isOnline={isOnline}
+        message="Your work is saved on this device. Sync when you have a signal."
+      />
+      {failure && !isExplained && (
+        <InlineNotice
+          tone="danger"
+          title="Sync didn’t finish"
+          message={`${describeError(failure)} Nothing is lost.`}
+        />
+      )}
+      <LowStorageNotice />
+      <SyncNoticeList omittedKind="submit_refused" />
+      <View />
+    </View>
+  );
+}
+
+// The empty last child turns the gap into a bottom margin only when a notice is shown.
+const styles = StyleSheet.create({ notices: { gap: spaceScale.md } });
