@@ -10,6 +10,7 @@ import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
 import { AssignScreen } from "@/screens/Assign/AssignScreen";
 import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
 import { TeamScreen } from "@/screens/Team/TeamScreen";
+import { TreeEditorScreen } from "@/screens/TreeEditor/TreeEditorScreen";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
 import type { AppRouteParams } from "./routes";
@@ -42,6 +43,7 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
         <Stack.Group>
           <Stack.Screen name="ProjectForm" component={ProjectFormScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="Assign" component={AssignScreen} options={MODAL_OPTIONS} />
+          <Stack.Screen name="TreeEditor" component={TreeEditorScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
         </Stack.Group>
       )}

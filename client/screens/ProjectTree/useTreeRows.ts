@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { toggleMember } from "@/domain/sets";
 import {
   EMPTY_TREE_FILTERS,
   getVisibleEntries,
@@ -29,11 +30,7 @@ export function useTreeRows() {
   }
 
   function toggleNode(nodeId: string): void {
-    setCollapsedIds((ids) => {
-      const nextIds = new Set(ids);
-      if (!nextIds.delete(nodeId)) nextIds.add(nodeId);
-      return nextIds;
-    });
+    setCollapsedIds((ids) => toggleMember(ids, nodeId));
   }
 
   function collapseAll(): void {

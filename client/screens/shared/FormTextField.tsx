@@ -7,20 +7,20 @@ import {
 
 import { LabeledTextField, type LabeledTextFieldProps } from "@/components";
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   LabeledTextFieldProps,
   "value" | "onChangeText" | "onBlur" | "error"
 > {
-  control: Control<Values>;
+  control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
 /** A LabeledTextField that is bound to a react-hook-form field. */
-export function FormTextField<Values extends FieldValues>({
+export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
-}: FormTextFieldProps<Values>) {
+}: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

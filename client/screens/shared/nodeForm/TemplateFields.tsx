@@ -1,0 +1,63 @@
+import { Controller, useWatch, type Control } from "react-hook-form";
+
+import { LabeledTextField, SelectField } from "@/components";
+
+import {
+  allowsNegativeDesign,
+  type NodeFormResult,
+  type NodeFormValues,
+  type TemplateChoice,
+} from "./nodeFormSchema";
+
+export type NodeFormControl = Control<NodeFormValues, unknown, NodeFormResult>;
+
+interface TemplateFieldsProps {
+  control: NodeFormControl;
+  templates: TemplateChoice[];
+}
+
+export function TemplateFields({ control, templates }: TemplateFieldsProps) {
+  const templateId = useWatch({ control, name: "templateId" });
+  const designSteps = templates.find(({ id }) => id === templateId)?.designSteps ?? [];
+  const options = [
+    { value: null, label: "None" },
+    ...templates.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="templateId"
+        render={({ field }) => (
+          <SelectField
+            label="Template"
+            options={options}
+            value={field.value}
+            onChange={field.onChange}
+            hint={templates.length === 0 ? "Add a template on the Templates tab first." : undefined}
+          />
+        )}
+      />
+      {designSteps.map((step) => (
+        <Controller
+          key={step.step_key}
+          control={control}
+          name={`designTexts.${step.step_key}`}
+          render={({ field, fieldState }) => (
+            <LabeledTextField
+              ref={field.ref}
+              label={`${step.label}, design`}
+              suffix={step.unit}
+              // A decimal pad has no minus key.
+              keyboardType={allowsNegativeDesign(step) ? "numbers-and-punctuation" : "decimal-pad"}
+              value={field.value ?? ""}
+              error={fieldState.error?.message}
+              onChangeText={field.onChange}
+            />
+          )}
+        />
+      ))}
+    </>
+  );
+}
