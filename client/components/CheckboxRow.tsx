@@ -8,6 +8,8 @@ import { AppText } from "./AppText";
 import { playPressHaptic } from "./SpringPressable";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
+const BOX_SIZE = 30;
+
 interface CheckboxRowProps {
   label: string;
   description?: string;
@@ -37,24 +39,28 @@ export function CheckboxRow({
     onValueChange(!value);
   }
 
-  // Screen readers see only the Checkbox; the label is a sibling that enlarges its touch target.
+  // The label area spans the box and is the only control, so the Checkbox is only drawn.
   return (
     <View style={[styles.row, style]}>
-      <Checkbox
-        accessibilityLabel={label}
-        value={value}
-        onValueChange={handleToggle}
-        disabled={disabled}
-        hitSlop={spaceScale.md}
-        color={value ? colors.primary : colors.controlOutline}
-        style={styles.checkbox}
-      />
+      <View
+        aria-hidden
+        testID="checkbox-mark"
+        style={[
+          styles.box,
+          !value && { borderWidth: 2, borderColor: colors.controlOutline },
+          disabled && styles.dimmed,
+        ]}
+      >
+        {value && <Checkbox value color={colors.primary} style={styles.checkbox} />}
+      </View>
       <Pressable
-        accessible={false}
-        tabIndex={-1}
+        role="checkbox"
+        aria-checked={value}
+        accessibilityLabel={label}
+        accessibilityHint={description}
         disabled={disabled}
         onPress={handleToggle}
-        style={({ pressed }) => [styles.labelArea, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.labelArea, pressed && styles.dimmed]}
       >
         {leading}
         <View style={styles.titles}>
@@ -72,15 +78,19 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spaceScale.md },
-  checkbox: { width: 30, height: 30, borderRadius: cornerRadii.small },
+  row: { flexDirection: "row", alignItems: "center" },
+  box: { width: BOX_SIZE, height: BOX_SIZE, borderRadius: cornerRadii.small, overflow: "hidden" },
+  checkbox: { width: BOX_SIZE, height: BOX_SIZE },
   labelArea: {
     flex: 1,
     minHeight: controlSizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: spaceScale.md,
+    marginLeft: -BOX_SIZE,
+    paddingLeft: BOX_SIZE + spaceScale.md,
+    paddingRight: spaceScale.md,
   },
-  pressed: { opacity: 0.6 },
+  dimmed: { opacity: 0.6 },
   titles: { flex: 1 },
 });

@@ -2,10 +2,10 @@ import { StyleSheet } from "react-native";
 
 import { CheckboxRow } from "@/components";
 import { spaceScale } from "@/constants";
-import { isStepAnswered } from "@/domain/completion";
+import { isStepAnswered, isStepMissing } from "@/domain/completion";
 
 import type { StepBodyProps } from "./stepBody";
-import { StepStatus } from "./StepTitle";
+import { StepMenuButton } from "./StepTitle";
 import { useTestRunItem } from "./TestRunContext";
 
 export function CheckStep({ editor, commands, children }: StepBodyProps) {
@@ -14,10 +14,11 @@ export function CheckStep({ editor, commands, children }: StepBodyProps) {
     <>
       <CheckboxRow
         label={editor.step.label}
+        description={isStepMissing(editor.step, editor.response) ? "Required" : undefined}
         value={isStepAnswered(editor.step, editor.response)}
         onValueChange={(isChecked) => void editor.applyChanges({ value_num: isChecked ? 1 : null })}
         disabled={!isEditable}
-        trailing={<StepStatus editor={editor} onMenuPress={commands.openMenu} />}
+        trailing={<StepMenuButton label={editor.step.label} onPress={commands.openMenu} />}
         style={styles.row}
       />
       {children}

@@ -85,7 +85,7 @@ export function StepCard({ step, stepIndex, isHighlighted }: StepCardProps) {
       outlineColor={isHighlighted ? highlightColor : undefined}
     >
       <StepBody editor={editor} commands={commands} isNoteVisible={isNoteVisible}>
-        {editor.actionError !== null && <FieldError message={editor.actionError} />}
+        {editor.actionError !== null && <FieldError message={`Not saved. ${editor.actionError}`} />}
         {blocksSubmit && (
           <InlineNotice
             tone="danger"

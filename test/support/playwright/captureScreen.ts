@@ -50,6 +50,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .setLegacyMode()
     // This rule is about keyboard scrolling in a browser; a phone scrolls by touch.
     .disableRules(["scrollable-region-focusable"])
+    // The browser build of expo-checkbox adds a focusable input that the phone build lacks.
+    .exclude("[data-testid=checkbox-mark]")
     .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
