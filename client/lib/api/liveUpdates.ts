@@ -18,7 +18,14 @@ export function createLiveUpdates(apiUrl: string): LiveUpdates {
       socket.on("project_changed", (event: { project_id: string }) =>
         listener.onProjectChanged(event.project_id),
       );
+      // The client reconnects by itself after a lost connection, but not after a refused one.
+      let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+      socket.on("connect_error", (error) => {
+        if (error.message !== "service_unavailable") return;
+        retryTimeout = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
+      });
       return () => {
+        clearTimeout(retryTimeout);
         socket.disconnect();
       };
     },

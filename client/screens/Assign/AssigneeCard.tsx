@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { CheckboxRow, SurfaceCard, useThemeTokens, UserInitials } from "@/components";
+import { CheckboxRow, SurfaceCard, UserInitials } from "@/components";
 import { spaceScale } from "@/constants";
 import type { TeamMember } from "@/store/team/teamApi";
 
@@ -14,10 +14,9 @@ interface AssigneeCardProps {
 }
 
 export function AssigneeCard({ member, isCurrentUser, isSelected, onChange }: AssigneeCardProps) {
-  const { colors } = useThemeTokens();
   const status = getMemberStatus(member);
   return (
-    <SurfaceCard outlineColor={isSelected ? colors.primary : undefined} style={styles.card}>
+    <SurfaceCard outlineColor={isSelected ? "primary" : undefined} style={styles.card}>
       <CheckboxRow
         label={formatMemberName(member, isCurrentUser)}
         description={status.label}

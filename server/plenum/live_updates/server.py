@@ -4,7 +4,7 @@ from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError
 
 from plenum.auth.sessions import find_session
-from plenum.errors import ErrorCode
+from plenum.errors import OUTAGE_ERRORS, ErrorCode
 from plenum.extensions import REDIS_CLIENT_OPTIONS, socketio
 from plenum.live_updates.service import get_session_room
 from plenum.settings import Settings
@@ -33,7 +33,10 @@ def init_live_updates(app: Flask, settings: Settings) -> None:
 
 def authenticate_socket(credentials: object = None) -> None:
     token = credentials.get("token") if isinstance(credentials, dict) else None
-    session = find_session(token) if isinstance(token, str) else None
+    try:
+        session = find_session(token) if isinstance(token, str) else None
+    except OUTAGE_ERRORS as error:
+        raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
     if session is None:
         raise ConnectionRefusedError(ErrorCode.UNAUTHENTICATED)
     join_room(get_session_room(session.id))

@@ -20,3 +20,9 @@ export async function selectProjectMenuAction(page: Page, label: string) {
   await page.getByRole("button", { name: "Project menu" }).click();
   await page.getByRole("dialog").getByRole("button", { name: label }).click();
 }
+
+/** Starts on an author's Projects tab, with the project not downloaded. */
+export async function selectProjectCardAction(page: Page, projectName: string, label: string) {
+  await page.getByRole("button", { name: projectName, exact: true }).click();
+  await page.getByRole("dialog").getByRole("button", { name: label }).click();
+}

@@ -23,7 +23,7 @@ export function InviteSheet({ onInvited, onClose }: InviteSheetProps) {
   const [inviteMember] = useInviteMemberMutation();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(invitationSchema),
-    defaultValues: { display_name: "", email: "", role: "technician" },
+    defaultValues: { display_name: "", email: "", role: "technician" as const },
   });
   const { isDirty, isSubmitting, errors } = useFormState({ control });
 
