@@ -56,7 +56,7 @@ class ResponsePayload(Schema):
     na: StrictBool = False
     na_reason: ResponseText = ""
     note: ResponseText = ""
-    photo_ids: list[UUID] = []
+    photo_ids: list[UUID] = Field(default=[])
     deficiency_status: DeficiencyStatus | None = None
     deficiency_description: ResponseText = ""
 

@@ -78,7 +78,7 @@ class ResponseRecord(Schema):
     na: bool = False
     na_reason: str = ""
     note: str = ""
-    photo_ids: list[UUID] = []
+    photo_ids: list[UUID] = Field(default=[])
     deficiency_status: DeficiencyStatus | None = None
     deficiency_description: str = ""
     deficiency_number: int | None = None

@@ -4,10 +4,11 @@ from io import BytesIO
 from uuid import uuid4
 
 from PIL import Image
+from sqlalchemy import select
 
 from plenum.domain.responses import compute_response_id
 from plenum.extensions import db
-from plenum.models import Response
+from plenum.models import Response, ResponseRevision
 from tests.support.clients import create_client
 
 
@@ -131,3 +132,27 @@ def push_response(user, node, step, **payload):
     base_rev = response.server_rev if response else None
     push_accepted_items(user, build_response_item(node, step, base_rev=base_rev, **payload))
     return find_response(node, step)
+
+
+def list_revisions(node, step):
+    return db.session.scalars(
+        select(ResponseRevision)
+        .filter_by(response_id=compute_response_id(node.id, step.step_key))
+        .order_by(ResponseRevision.server_rev)
+    ).all()
+
+
+def get_error_code(result):
+    """result is the result of a pushed item, or the body of a refused request."""
+    return result["error"]["code"]
+
+
+def replace_assignees(author, project, users):
+    body = {"user_ids": [user.id for user in users]}
+    get_json(create_client(author).put(f"/projects/{project.id}/assignments", json=body))
+
+
+def update_project_version(author, project, version):
+    body = {"version_id": version.id, "project_ids": [project.id]}
+    path = f"/templates/{version.template_id}/project-updates"
+    assert create_client(author).post(path, json=body).status_code < 300
