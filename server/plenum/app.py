@@ -17,6 +17,8 @@ from plenum.plan_templates.routes import blueprint as plan_templates_blueprint
 from plenum.projects.routes import blueprint as projects_blueprint
 from plenum.reports.routes import blueprint as reports_blueprint
 from plenum.review.routes import blueprint as review_blueprint
+from plenum.schedule_imports.commands import preview_schedule_command
+from plenum.schedule_imports.routes import blueprint as schedule_imports_blueprint
 from plenum.settings import Settings
 from plenum.sync.routes import blueprint as sync_blueprint
 from plenum.team.commands import create_organisation_command
@@ -50,6 +52,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     configure_openapi(app)
     register_blueprints(app)
     app.cli.add_command(create_organisation_command)
+    app.cli.add_command(preview_schedule_command)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
     # Flask runs these in reverse order, so row locks are released before compression starts.
     app.after_request(commit_successful_request)
@@ -93,5 +96,6 @@ def register_blueprints(app: APIFlask) -> None:
     app.register_blueprint(projects_blueprint)
     app.register_blueprint(reports_blueprint)
     app.register_blueprint(review_blueprint)
+    app.register_blueprint(schedule_imports_blueprint)
     app.register_blueprint(sync_blueprint)
     app.register_blueprint(team_blueprint)

@@ -1,0 +1,51 @@
+import csv
+from collections.abc import Iterator
+from io import StringIO
+
+import charset_normalizer
+
+from plenum.schedule_imports.sheets import (
+    MAX_COLUMN_COUNT,
+    Row,
+    ScheduleFileError,
+    Sheet,
+    collect_rows,
+    create_text_cell,
+)
+
+# What spreadsheet programs write. Among all code pages, a short table is often misjudged.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The comma is last, so that it loses a tie: it is also a decimal separator.
+DELIMITERS = "\t;|,"
+DELIMITER_SAMPLE_LENGTH = 20_000
+
+
+def read_csv_sheet(content: bytes) -> Sheet:
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    text = str(match or "")
+    if match is None or "\0" in text:
+        raise ScheduleFileError("This file isn’t a CSV file or an Excel workbook (.xlsx).")
+    sample = text[:DELIMITER_SAMPLE_LENGTH]
+    delimiter = max(DELIMITERS, key=lambda candidate: count_fields(sample, candidate))
+    return Sheet("", collect_rows(parse_rows(text, delimiter)), delimiter)
+
+
+def count_fields(text: str, delimiter: str) -> int:
+    return sum(map(len, csv.reader(StringIO(text, newline=""), delimiter=delimiter)))
+
+
+def parse_rows(text: str, delimiter: str) -> Iterator[Row]:
+    # Without strict, an unclosed quotation mark would swallow every later row.
+    reader = csv.reader(
+        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    number = 0
+    try:
+        for number, fields in enumerate(reader, start=1):
+            if any(fields):
+                yield Row(number, [create_text_cell(field) for field in fields[:MAX_COLUMN_COUNT]])
+    except csv.Error as error:
+        raise ScheduleFileError(
+            f"Row {number + 1} has a stray quotation mark or a cell that is too long. "
+            "Correct it, or save the file as an Excel workbook."
+        ) from error
