@@ -7,6 +7,7 @@ export interface Outlet {
   nodeId: string;
   /** The final reading, or the initial one until there is a final one. */
   reading: number | null;
+  isInitial: boolean;
   designValue: number | null;
 }
 

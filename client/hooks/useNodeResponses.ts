@@ -1,8 +1,8 @@
-import { useEffect, useId, useState } from "react";
+import { useEffect, useId, useMemo, useState } from "react";
 
 import { responsesRetained } from "@/store/openProject/actions";
 import { retainResponses } from "@/store/openProject/loadThunks";
-import { selectNodeResponses } from "@/store/openProject/selectors";
+import { createResponsesLoadedSelector } from "@/store/openProject/selectors";
 
 import { useAppDispatch, useAppSelector } from "./useAppStore";
 
@@ -18,9 +18,8 @@ export function useNodeResponses(nodeIds: readonly string[]): NodeResponsesStatu
   const holderId = useId();
   const [attemptCount, setAttemptCount] = useState(0);
   const [failedNodeIds, setFailedNodeIds] = useState<readonly string[] | null>(null);
-  const isLoaded = useAppSelector((state) =>
-    nodeIds.every((nodeId) => selectNodeResponses(state, nodeId) !== undefined),
-  );
+  const selectIsLoaded = useMemo(() => createResponsesLoadedSelector(nodeIds), [nodeIds]);
+  const isLoaded = useAppSelector(selectIsLoaded);
 
   useEffect(() => {
     dispatch(retainResponses(holderId, nodeIds)).catch(() => setFailedNodeIds(nodeIds));

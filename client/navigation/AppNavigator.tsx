@@ -6,6 +6,8 @@ import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
 import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
+import { BalanceScreen } from "@/screens/SummarySheet/BalanceScreen";
+import { SummarySheetScreen } from "@/screens/SummarySheet/SummarySheetScreen";
 import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
 import { AssignScreen } from "@/screens/Assign/AssignScreen";
 import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
@@ -34,6 +36,8 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
           <Stack.Screen name="Tabs" component={TabsNavigator} />
           <Stack.Screen name="ProjectTree" component={ProjectTreeScreen} />
           <Stack.Screen name="TestRun" component={TestRunScreen} />
+          <Stack.Screen name="SummarySheet" component={SummarySheetScreen} />
+          <Stack.Screen name="Balance" component={BalanceScreen} />
           <Stack.Screen name="Deficiencies" component={DeficienciesScreen} />
           <Stack.Screen name="Submit" component={SubmitScreen} />
           <Stack.Screen name="PlanUpdate" component={PlanUpdateScreen} options={MODAL_OPTIONS} />

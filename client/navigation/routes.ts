@@ -16,6 +16,7 @@ export type AppRouteParams = {
   ProjectTree: { projectId: string };
   TestRun: { projectId: string; nodeId: string; highlightedStepKey?: string };
   SummarySheet: { projectId: string; nodeId: string };
+  Balance: { projectId: string; nodeId: string; templateId: string };
   Deficiencies: { projectId: string };
   Submit: { projectId: string };
   PlanUpdate: { projectId: string };

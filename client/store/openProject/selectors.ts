@@ -50,3 +50,14 @@ export function selectResponse(
 ): DisplayedResponse | undefined {
   return selectNodeResponses(state, nodeId)?.[stepKey];
 }
+
+/** Retained responses stay loaded, so the selector stops checking each node once all have loaded. */
+export function createResponsesLoadedSelector(
+  nodeIds: readonly string[],
+): (state: AppState) => boolean {
+  let isLoaded = false;
+  return (state) => {
+    isLoaded ||= nodeIds.every((nodeId) => selectNodeResponses(state, nodeId) !== undefined);
+    return isLoaded;
+  };
+}

@@ -31,3 +31,16 @@ export function setMapValues<Value>(
   }
   return shards;
 }
+
+/** The keys whose values differ. Compares entries only within the shards that were copied. */
+export function getChangedKeys<Value>(left: ShardedMap<Value>, right: ShardedMap<Value>): string[] {
+  const changedKeys: string[] = [];
+  for (let index = 0; index < SHARD_COUNT; index += 1) {
+    const leftShard = left[index];
+    const rightShard = right[index];
+    if (leftShard === rightShard) continue;
+    const keys = Object.keys({ ...leftShard, ...rightShard });
+    changedKeys.push(...keys.filter((key) => leftShard?.[key] !== rightShard?.[key]));
+  }
+  return changedKeys;
+}

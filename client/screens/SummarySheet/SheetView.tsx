@@ -1,0 +1,168 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppButton, DetailHeader, EmptyListMessage, IconButton } from "@/components";
+import { spaceScale } from "@/constants";
+import type { EquipmentNode } from "@/domain/entities";
+import { useNodeResponses } from "@/hooks/useNodeResponses";
+import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
+import type { SheetTab } from "@/store/summarySheet/sheetTabs";
+
+import { CellEditor } from "./CellEditor";
+import { EntryLayout } from "./EntryLayout";
+import { FillPanel } from "./FillPanel";
+import { IdlePanel } from "./IdlePanel";
+import { ResponsesGate } from "./ResponsesGate";
+import { SheetGrid } from "./SheetGrid";
+import { SIDE_PANEL_WIDTH, SidePanel } from "./SheetPanel";
+import { TemplateTabs } from "./TemplateTabs";
+import { useSheet } from "./useSheet";
+import { useIsLandscapePhone, useVisibleParts } from "./useSheetViewport";
+
+export const SHEET_TITLE = "Summary sheet";
+
+interface SheetViewProps {
+  projectId: string;
+  root: EquipmentNode;
+  tabs: readonly SheetTab[];
+  tab: SheetTab;
+  onTabChange(templateId: string): void;
+}
+
+export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetViewProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const hasSidePanel = useIsLandscapePhone();
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const responsesStatus = useNodeResponses(tab.nodeIds);
+  const sheet = useSheet(projectId, tab);
+  const { selection, editCell, clearSelection } = sheet.sheetSelection;
+  const editedCell = selection?.mode === "edit" ? selection : null;
+  const parts = useVisibleParts(editedCell !== null);
+
+  const templateId = tab.version.template_id;
+  const hasColumns = tab.numericSteps.length > 0;
+  const canBalance = getBalanceSteps(tab).length > 0 && getBranches(tab).length > 0;
+  const firstNumberStep = tab.numericSteps.find((step) => step.input === "number");
+  const fillStep = sheet.permissions.canEditReadings && tab.rows.length > 1 && firstNumberStep;
+
+  function handleTabChange(nextTemplateId: string) {
+    clearSelection();
+    onTabChange(nextTemplateId);
+  }
+
+  function handleBalance() {
+    navigation.navigate("Balance", { projectId, nodeId: root.id, templateId });
+  }
+
+  const tabSelector = (
+    <TemplateTabs tabs={tabs} templateId={templateId} onChange={handleTabChange} />
+  );
+
+  const headerAction = sheet.fillRequest ? (
+    <AppButton variant="link" label="Cancel" onPress={clearSelection} style={styles.cancel} />
+  ) : (
+    sheet.permissions.canEditReadings && (
+      <IconButton
+        icon="rotate-ccw"
+        accessibilityLabel="Undo fill"
+        disabled={!sheet.fillActions.canUndo || sheet.fillActions.isBusy || editedCell !== null}
+        onPress={sheet.fillActions.undoLastFill}
+      />
+    )
+  );
+
+  const header = (
+    <DetailHeader
+      title={SHEET_TITLE}
+      subtitle={root.name}
+      onLeadingPress={navigation.goBack}
+      actions={headerAction}
+    >
+      {parts.showsTabs && !hasSidePanel ? tabSelector : null}
+    </DetailHeader>
+  );
+
+  const panel =
+    selection && sheet.fillRequest && sheet.fillPreview ? (
+      <FillPanel
+        request={sheet.fillRequest}
+        preview={sheet.fillPreview}
+        rows={selection.rows}
+        isBusy={sheet.fillActions.isBusy}
+        onOverwriteChange={sheet.setOverwrite}
+        onFill={sheet.applyFill}
+      />
+    ) : (
+      hasColumns &&
+      responsesStatus.isLoaded && (
+        <IdlePanel
+          isReadOnly={!sheet.permissions.canEditReadings}
+          onBalance={canBalance ? handleBalance : undefined}
+          onFill={
+            fillStep
+              ? () => sheet.events.onColumnPress({ step: fillStep, field: "measured" })
+              : undefined
+          }
+        />
+      )
+    );
+
+  const editor = editedCell && (
+    <CellEditor
+      column={editedCell.column}
+      rows={tab.rows}
+      rowIndex={editedCell.firstIndex}
+      onMove={(rowIndex) => editCell(editedCell.column, rowIndex)}
+      onDone={clearSelection}
+      onFill={() => sheet.selectToLastRow(editedCell.column, editedCell.firstIndex)}
+    />
+  );
+
+  const showsSidePanel = hasSidePanel && !editor;
+  return (
+    <EntryLayout
+      isFullWidth
+      header={parts.showsTitle ? header : null}
+      footer={editor ?? (!hasSidePanel && panel)}
+    >
+      <View style={styles.body}>
+        <View style={[styles.fill, showsSidePanel && { marginBottom: insets.bottom }]}>
+          {hasColumns ? (
+            <ResponsesGate status={responsesStatus}>
+              <SheetGrid
+                key={templateId}
+                tab={tab}
+                width={hasSidePanel ? safeWidth - SIDE_PANEL_WIDTH : safeWidth}
+                permissions={sheet.permissions}
+                sheetSelection={sheet.sheetSelection}
+                previewValuesByRowIndex={sheet.previewValuesByRowIndex}
+                showsTotals={parts.showsTotals}
+                events={sheet.events}
+              />
+            </ResponsesGate>
+          ) : (
+            <EmptyListMessage
+              icon="check-square"
+              title="No readings in this template"
+              message={`${tab.version.template_name} has no number steps. Open its items from the equipment tree.`}
+            />
+          )}
+        </View>
+        {hasSidePanel && (
+          <SidePanel>
+            {!sheet.fillRequest && tabSelector}
+            {!editor && panel}
+          </SidePanel>
+        )}
+      </View>
+    </EntryLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { flex: 1, flexDirection: "row" },
+  cancel: { minHeight: 48, marginRight: spaceScale.md },
+});
