@@ -60,6 +60,14 @@ export class TestProject {
     });
   }
 
+  /** Moves the project to the latest version of template. */
+  async updateTemplate(template: TestTemplate): Promise<void> {
+    await this.author.api.POST("/templates/{template_id}/project-updates", {
+      params: { path: { template_id: template.id } },
+      body: { version_id: template.latest_version.id, project_ids: [this.id] },
+    });
+  }
+
   async addNode(options: NodeOptions): Promise<TestNode> {
     const [node] = await this.addNodes([options]);
     return node!;
