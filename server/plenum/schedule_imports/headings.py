@@ -74,7 +74,7 @@ SYNONYMS = {
     "wpd": "water pressure drop",
 }
 FILLER_WORDS = {"design", "rated", "scheduled", "target", "value", "rate", "of", "in"}
-FLOW_WORDS = {"air", "airflow", "water", "flow", "volume"}
+FLOW_WORDS = {"air", "airflow", "water", "flow", "volume", "coil", "hw", "chw"}
 
 WORD = re.compile(r"[^\W_]+")
 CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z])")

@@ -150,6 +150,8 @@ def match_design_columns(
 
 
 def may_hold_design_values(table: Table, column: Column, measure: Measure) -> bool:
+    if measure.unit:
+        return True
     is_yes_no_column = {cell.text for cell in get_sample_cells(table, column)} <= {"0", "1"}
     return is_number_column(table, column) and (
         measure.quantity is not None or not is_yes_no_column

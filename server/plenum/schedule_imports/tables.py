@@ -112,8 +112,8 @@ def score_header(row: Row) -> int:
 
 def is_subheader(row: Row, header: Row) -> bool:
     """True for a row of units, or of "Max" and "Min" under a merged "Airflow"."""
-    role_columns = [index for index, cell in enumerate(header.cells) if is_role_heading(cell.text)]
-    if any(row.get_cell(index).text for index in role_columns or [0]):
+    role_columns = (index for index, cell in enumerate(header.cells) if is_role_heading(cell.text))
+    if row.get_cell(next(role_columns, 0)).text:
         return False
     texts = [split_heading_unit(text[:MAX_NAME_LENGTH])[0] for text in row.get_texts()]
     return not any(character.isdigit() for text in texts for character in text)

@@ -7,12 +7,13 @@ from typing import Any
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
-from openpyxl.cell import read_only
+from openpyxl.cell.read_only import ReadOnlyCell
 
 from plenum.domain.numbers import convert_to_decimal
 from plenum.schedule_imports.sheets import (
     EMPTY_CELL,
     MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
     MAX_UNPACKED_BYTES,
     MEBIBYTE,
     Cell,
@@ -24,7 +25,8 @@ from plenum.schedule_imports.sheets import (
 )
 from plenum.schedule_imports.units import is_known_unit
 
-LAST_EXCEL_ROW = 1_048_576
+# Rows past this one are not read: formatting can extend a sheet to a million empty rows.
+MAX_ROW_NUMBER = 5 * MAX_ROW_COUNT
 QUOTED_FORMAT_TEXT = re.compile(r'"([^"]*)"')
 ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
 
@@ -56,7 +58,7 @@ class XlsxWorkbook:
     def read_sheet(self, name: str) -> Sheet:
         with translate_workbook_errors():
             # Explicit bounds override the sheet's declared size, which some programs get wrong.
-            rows = self.worksheets[name].iter_rows(max_row=LAST_EXCEL_ROW, max_col=MAX_COLUMN_COUNT)
+            rows = self.worksheets[name].iter_rows(max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT)
             return Sheet(name, collect_rows(convert_rows(rows)))
 
 
@@ -73,8 +75,6 @@ def validate_unpacked_size(content: bytes) -> None:
 
 def convert_rows(rows: Iterator[tuple[Any, ...]]) -> Iterator[Row]:
     for number, cells in enumerate(rows, start=1):
-        if cells.count(read_only.EMPTY_CELL) == len(cells):
-            continue
         filled_cells = {
             index: convert_cell(cell) for index, cell in enumerate(cells) if cell.value is not None
         }
@@ -82,7 +82,7 @@ def convert_rows(rows: Iterator[tuple[Any, ...]]) -> Iterator[Row]:
         yield Row(number, [filled_cells.get(index, EMPTY_CELL) for index in range(width)])
 
 
-def convert_cell(cell: read_only.ReadOnlyCell) -> Cell:
+def convert_cell(cell: ReadOnlyCell) -> Cell:
     value = cell.value
     if isinstance(value, date | time | timedelta):
         return Cell(str(value).removesuffix(" 00:00:00"), is_date=True)
