@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import type { Role, WorkType } from "@/domain/entities";
 import type { components } from "@/lib/api/schema.generated";
 
-import type { TestServer } from "../server/TestServer";
+import type { SeedServer } from "./SeedServer";
 import { TestProject, type TestTemplate } from "./TestProject";
 import { signInUser, type TestUser } from "./TestUser";
 
@@ -41,15 +41,14 @@ export function createEmailAddress(displayName: string): string {
 
 export class TestOrganisation {
   private constructor(
-    private readonly server: TestServer,
+    private readonly server: SeedServer,
     readonly author: TestUser,
   ) {}
 
-  static async create(server: TestServer, name = "Northline Air Balance") {
+  static async create(server: SeedServer, name = "Northline Air Balance") {
     const authorName = "Dana Whitfield";
     const email = createEmailAddress(authorName);
-    const options = [`--name=${name}`, `--author-email=${email}`, `--author-name=${authorName}`];
-    await server.runCommand(["flask", "create-organisation", ...options]);
+    await server.createFirstAuthor({ org_name: name, email, display_name: authorName });
     return new TestOrganisation(server, await signInUser(server, email));
   }
 

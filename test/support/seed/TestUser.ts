@@ -3,7 +3,7 @@ import createClient, { type Client } from "openapi-fetch";
 import type { Account } from "@/domain/entities";
 import type { paths } from "@/lib/api/schema.generated";
 
-import type { TestServer } from "../server/TestServer";
+import type { SeedServer } from "./SeedServer";
 
 export interface TestUser extends Account {
   token: string;
@@ -11,9 +11,9 @@ export interface TestUser extends Account {
   api: Client<paths>;
 }
 
-function createApi(apiUrl: string, token?: string): Client<paths> {
+function createApi(server: SeedServer, token?: string): Client<paths> {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const api = createClient<paths>({ baseUrl: apiUrl, headers });
+  const api = createClient<paths>({ baseUrl: server.apiUrl, fetch: server.fetch, headers });
   api.use({
     async onResponse({ request, response }) {
       if (response.ok) return;
@@ -25,11 +25,11 @@ function createApi(apiUrl: string, token?: string): Client<paths> {
 }
 
 /** Signs in through the API, with the code from the mailbox. */
-export async function signInUser(server: TestServer, email: string): Promise<TestUser> {
-  const publicApi = createApi(server.apiUrl);
+export async function signInUser(server: SeedServer, email: string): Promise<TestUser> {
+  const publicApi = createApi(server);
   await publicApi.POST("/auth/request", { body: { email } });
   const code = await server.mailbox.waitForSignInCode(email);
   const { data } = await publicApi.POST("/auth/verify", { body: { email, code } });
   const { account, token } = data!;
-  return { ...account, token, api: createApi(server.apiUrl, token) };
+  return { ...account, token, api: createApi(server, token) };
 }

@@ -16,6 +16,7 @@ import {
   REMOVE_STORES_COMMAND,
   type ServerSettings,
 } from "../../../dev/launcher/serverCommands";
+import type { FirstAuthor, SeedServer } from "../seed/SeedServer";
 import { TestOrganisation } from "../seed/TestOrganisation";
 import { Mailbox } from "./Mailbox";
 import { ServerProcess } from "./ServerProcess";
@@ -33,8 +34,9 @@ interface Ports {
 }
 
 /** gunicorn, Celery and a mailbox on free ports, with their own database and Redis key prefix. */
-export class TestServer {
+export class TestServer implements SeedServer {
   readonly apiUrl: string;
+  readonly fetch = globalThis.fetch;
   readonly mailbox: Mailbox;
   private readonly environment: NodeJS.ProcessEnv;
   private readonly processes: { api?: ServerProcess; celery?: ServerProcess; mail?: ServerProcess } =
@@ -90,6 +92,11 @@ export class TestServer {
 
   createOrganisation(name?: string): Promise<TestOrganisation> {
     return TestOrganisation.create(this, name);
+  }
+
+  async createFirstAuthor({ org_name, email, display_name }: FirstAuthor): Promise<void> {
+    const author = [`--author-email=${email}`, `--author-name=${display_name}`];
+    await this.runCommand(["flask", "create-organisation", `--name=${org_name}`, ...author]);
   }
 
   getLog(): string {
