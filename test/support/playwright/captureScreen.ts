@@ -52,6 +52,8 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .disableRules(["scrollable-region-focusable"])
     // The browser build of expo-checkbox adds a focusable input that the phone build lacks.
     .exclude("[data-testid=checkbox-mark]")
+    // react-native-web removes the role of a modal that another one covers, but keeps aria-modal.
+    .exclude("[aria-modal]:not([role])")
     .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
