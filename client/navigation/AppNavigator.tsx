@@ -4,6 +4,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { DeficienciesScreen } from "@/screens/Deficiencies/DeficienciesScreen";
 import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
 import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
+import { ReviewScreen } from "@/screens/Review/ReviewScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
 import { BalanceScreen } from "@/screens/SummarySheet/BalanceScreen";
@@ -48,6 +49,7 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
           <Stack.Screen name="ProjectForm" component={ProjectFormScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="Assign" component={AssignScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="TreeEditor" component={TreeEditorScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
         </Stack.Group>
       )}

@@ -25,6 +25,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   project_complete: "The project is complete. Ask a plan author to reopen it.",
   project_incomplete: "Some required steps have no answer yet.",
   project_not_on_device: "This project is not on this device. Download it first.",
+  report_failed: "The server could not finish building it.",
   stale_review_round: "The project was returned after you submitted it. Submit it again.",
   unsynced_changes: "This project has changes that are not synced yet.",
 

@@ -2,6 +2,7 @@ import { setupListeners } from "@reduxjs/toolkit/query";
 
 import type { Unsubscribe } from "@/lib/device/adapters";
 
+import { authorApi } from "../authorApi";
 import { connectivityChanged, refreshFreeStorage, selectIsOnline } from "../device";
 import { selectPreferences } from "../preferences";
 import { selectIsSessionExpired, selectSessionStatus } from "../session/sessionSlice";
@@ -35,7 +36,11 @@ export function subscribeToLiveUpdates(): AppThunk<void> {
     session.unsubscribeFromLiveUpdates();
     session.unsubscribeFromLiveUpdates = services.adapters.liveUpdates.subscribe(session.token, {
       // Reaching the server again is a reconnect, even if the device never reported being offline.
-      onConnect: () => void dispatch(syncAutomatically()),
+      onConnect() {
+        // Events sent while the socket was closed are lost.
+        dispatch(authorApi.util.invalidateTags(["Project"]));
+        void dispatch(syncAutomatically());
+      },
       onProjectChanged(projectId) {
         dispatch(invalidateProjectQueries(projectId));
         pullAutomatically();

@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FilterPill, FilterPillRow, InlineNotice, StatTile, SurfaceCard } from "@/components";
+import { spaceScale } from "@/constants";
+import { formatCount } from "@/domain/countFormat";
+import { formatNumber } from "@/domain/numberFormat";
+import { useNumberLocale } from "@/hooks/useNumberLocale";
+import type { ReviewFilter, ReviewPage } from "@/store/review/reviewApi";
+
+import { listFilterPills } from "./reviewFilters";
+
+interface ReviewOverviewProps {
+  page: ReviewPage;
+  filter: ReviewFilter;
+  onFilterChange(filter: ReviewFilter): void;
+  /** Says that the list may be out of date. */
+  connectionNotice: ReactNode;
+}
+
+export function ReviewOverview(props: ReviewOverviewProps) {
+  const { page, filter: selectedFilter, onFilterChange, connectionNotice } = props;
+  const locale = useNumberLocale();
+  const { counts, project } = page;
+  const hasLateAnswers = project.status === "submitted" && counts.late_count > 0;
+
+  return (
+    <View style={styles.overview}>
+      <View style={styles.cards}>
+        {connectionNotice}
+        <SurfaceCard style={styles.tiles}>
+          <StatTile
+            value={formatNumber(counts.passed_count, locale)}
+            label="Passed"
+            tone="success"
+          />
+          <StatTile
+            value={formatNumber(counts.flagged_count, locale)}
+            label="Flagged"
+            tone={counts.flagged_count > 0 ? "danger" : "neutral"}
+          />
+          <StatTile value={formatNumber(counts.na_count, locale)} label="N/A" />
+        </SurfaceCard>
+        {project.return_comment !== "" && (
+          <InlineNotice icon="corner-up-left" title="Returned" message={project.return_comment} />
+        )}
+        {hasLateAnswers && (
+          <InlineNotice
+            tone="warning"
+            icon="clock"
+            message={`${formatCount(counts.late_count, "answer")} arrived late`}
+            action={{
+              label: "Show",
+              accessibilityLabel: "Show late answers",
+              onPress: () => onFilterChange("late"),
+            }}
+          />
+        )}
+      </View>
+      <FilterPillRow>
+        {listFilterPills(counts, selectedFilter).map(
+          ({ filter, label, count, icon, iconColor }) => (
+            <FilterPill
+              key={filter}
+              label={label}
+              count={count}
+              icon={icon}
+              iconColor={iconColor}
+              isSelected={filter === selectedFilter}
+              onPress={() => onFilterChange(filter)}
+            />
+          ),
+        )}
+      </FilterPillRow>
+      {selectedFilter === "all" && counts.deleted_count > 0 && (
+        <InlineNotice
+          tone="neutral"
+          icon="trash-2"
+          message={`Deleted equipment has ${formatCount(counts.deleted_count, "answer")}`}
+          action={{
+            label: "Show",
+            accessibilityLabel: "Show deleted equipment",
+            onPress: () => onFilterChange("deleted"),
+          }}
+          style={styles.listNotice}
+        />
+      )}
+      {selectedFilter === "deleted" && counts.deleted_count > 0 && (
+        <InlineNotice
+          tone="neutral"
+          message={`These answers are left out of totals and reports.${
+            project.status === "complete" ? " Reopen the project to restore them." : ""
+          }`}
+          style={styles.listNotice}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spaceScale.sm, marginBottom: -spaceScale.xs },
+  cards: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.md, gap: spaceScale.md },
+  tiles: { flexDirection: "row", padding: spaceScale.md, gap: spaceScale.sm },
+  listNotice: { marginHorizontal: spaceScale.lg, marginBottom: spaceScale.xs },
+});

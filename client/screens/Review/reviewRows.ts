@@ -1,0 +1,53 @@
+import type { ReviewGroup, ReviewItem, ReviewReading } from "@/store/review/reviewApi";
+
+export interface GroupRowData {
+  type: "group";
+  key: string;
+  group: ReviewGroup | null;
+}
+
+export interface ItemRowData {
+  type: "item";
+  key: string;
+  item: ReviewItem;
+}
+
+export interface ReadingRowData {
+  type: "reading";
+  key: string;
+  item: ReviewItem;
+  reading: ReviewReading;
+  /** An item with one listed reading has no row of its own, so that reading names it. */
+  namesItem: boolean;
+  isLastInGroup: boolean;
+}
+
+export type ReviewRowData = GroupRowData | ItemRowData | ReadingRowData;
+
+function isSameGroup(item: ReviewItem, otherItem: ReviewItem | undefined): boolean {
+  return otherItem !== undefined && item.group?.node_id === otherItem.group?.node_id;
+}
+
+/** Flattens the items of consecutive pages into the rows of the list. */
+export function buildReviewRows(pagedItems: ReviewItem[]): ReviewRowData[] {
+  // An item that moves between the requests for two pages can be in both.
+  const itemsByNodeId = new Map(pagedItems.map((item) => [item.node_id, item]));
+  const items = [...itemsByNodeId.values()].filter((item) => item.readings.length > 0);
+
+  return items.flatMap((item, itemIndex) => {
+    const { node_id: nodeId, group, readings } = item;
+    const rows: ReviewRowData[] = [];
+    if (!isSameGroup(item, items[itemIndex - 1])) {
+      rows.push({ type: "group", key: `group:${nodeId}`, group });
+    }
+    const namesItem = readings.length === 1;
+    if (!namesItem) rows.push({ type: "item", key: nodeId, item });
+    const endsGroup = !isSameGroup(item, items[itemIndex + 1]);
+    readings.forEach((reading, readingIndex) => {
+      const key = `${nodeId}:${reading.step.step_key}`;
+      const isLastInGroup = endsGroup && readingIndex === readings.length - 1;
+      rows.push({ type: "reading", key, item, reading, namesItem, isLastInGroup });
+    });
+    return rows;
+  });
+}
