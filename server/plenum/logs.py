@@ -36,3 +36,6 @@ def configure_logging(settings: Settings) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(formatter_class(LOG_FORMAT))
     logging.basicConfig(level=logging.INFO, handlers=[handler])
+    # Socket.IO adds a handler of its own to a logger that has no level.
+    for logger_name in ("socketio.server", "engineio.server"):
+        logging.getLogger(logger_name).setLevel(logging.ERROR)
