@@ -19,7 +19,7 @@ export function AssigneeCard({ member, isCurrentUser, isSelected, onChange }: As
     <SurfaceCard outlineColor={isSelected ? "primary" : undefined} style={styles.card}>
       <CheckboxRow
         label={formatMemberName(member, isCurrentUser)}
-        description={status.label}
+        description={member.active && member.role === "technician" ? member.email : status.label}
         value={isSelected}
         onValueChange={onChange}
         leading={<UserInitials name={member.display_name} tone={status.tone} />}

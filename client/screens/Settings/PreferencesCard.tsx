@@ -35,11 +35,7 @@ export function PreferencesCard() {
     <SurfaceCard isFlush>
       <SwitchRow
         label="Automatic sync"
-        description={
-          isAutomaticSyncEnabled
-            ? "Sends your work when there is a connection"
-            : "Your work waits until you tap Sync now"
-        }
+        description={isAutomaticSyncEnabled ? "Whenever you are online" : "Off. Use Sync now."}
         icon="refresh-cw"
         value={isAutomaticSyncEnabled}
         onValueChange={(value) => handleChange({ isAutomaticSyncEnabled: value })}

@@ -2,15 +2,11 @@ import { useState } from "react";
 
 import { ListRow, useConfirmation, useToast, type ConfirmationOptions } from "@/components";
 import { formatCount } from "@/domain/countFormat";
-import { useAccount } from "@/hooks/useAccount";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
 import { countUnsyncedData, signOut, type UnsyncedData } from "@/store/session/sessionThunks";
 
-function buildConfirmation(
-  { changeCount, draftCount }: UnsyncedData,
-  email: string,
-): ConfirmationOptions {
+function buildConfirmation({ changeCount, draftCount }: UnsyncedData): ConfirmationOptions {
   if (changeCount + draftCount === 0) {
     return {
       title: "Sign out?",
@@ -21,7 +17,7 @@ function buildConfirmation(
   }
   return {
     title: "You have unsynced work",
-    message: `It exists only on this device. It is kept here, but nobody else sees it until you sign in again as ${email} and sync.`,
+    message: `It stays on this device, but nobody else sees it until you sign in here again and sync.`,
     details: [
       ...(changeCount > 0 ? [formatCount(changeCount, "unsynced change")] : []),
       ...(draftCount > 0 ? [formatCount(draftCount, "template draft")] : []),
@@ -35,12 +31,11 @@ export function SignOutRow() {
   const dispatch = useAppDispatch();
   const confirm = useConfirmation();
   const showToast = useToast();
-  const { email } = useAccount();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmAndSignOut() {
     const unsyncedData = await dispatch(countUnsyncedData());
-    if (!(await confirm(buildConfirmation(unsyncedData, email)))) return;
+    if (!(await confirm(buildConfirmation(unsyncedData)))) return;
     setIsSigningOut(true);
     await dispatch(signOut());
   }

@@ -23,19 +23,20 @@ export function MemberCard({ member, isCurrentUser, onPress }: MemberCardProps) 
       <SurfaceCard style={styles.card}>
         <UserInitials name={member.display_name} tone={status.tone} />
         <View style={styles.texts}>
-          <AppText
-            variant="cardTitle"
-            color={member.active ? "text" : "textMuted"}
-            numberOfLines={2}
-          >
-            {name}
-          </AppText>
+          <View style={styles.nameRow}>
+            <AppText
+              variant="cardTitle"
+              color={member.active ? "text" : "textMuted"}
+              numberOfLines={2}
+              style={styles.texts}
+            >
+              {name}
+            </AppText>
+            <StatusChip label={status.label} tone={status.tone} />
+          </View>
           <AppText variant="secondary" color="textMuted" numberOfLines={1}>
             {member.email}
           </AppText>
-        </View>
-        <View>
-          <StatusChip label={status.label} tone={status.tone} />
         </View>
       </SurfaceCard>
     </SpringPressable>
@@ -44,5 +45,6 @@ export function MemberCard({ member, isCurrentUser, onPress }: MemberCardProps) 
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", paddingVertical: spaceScale.md },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: spaceScale.sm },
   texts: { flex: 1 },
 });
