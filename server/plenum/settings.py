@@ -27,6 +27,8 @@ class Settings(BaseSettings):
     sign_in_client_limit: str = "60/15 minutes"
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.
     proxy_count: int = Field(default=0, ge=0)
+    # The most nodes and responses in one page of a download or pull.
+    sync_page_record_count: int = Field(default=10_000, ge=1)
     log_exception_messages: bool = False
 
     @field_validator("sign_in_address_limit", "sign_in_client_limit")

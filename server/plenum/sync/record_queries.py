@@ -10,10 +10,9 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import text
 
-from plenum.extensions import db
+from plenum.extensions import db, get_settings
 from plenum.sync.schemas import ResponseRecord
 
-MAX_PAGE_RECORD_COUNT = 10_000
 # Keeps a page of long notes small enough to arrive within the device's timeout.
 MAX_PAGE_TEXT_BYTES = 2 * 1024 * 1024
 
@@ -106,7 +105,7 @@ def find_page_end(project_id: UUID, since: datetime) -> datetime | None:
         {
             "project_id": project_id,
             "since": since,
-            "max_count": MAX_PAGE_RECORD_COUNT,
+            "max_count": get_settings().sync_page_record_count,
             "max_text_bytes": MAX_PAGE_TEXT_BYTES,
         },
     )

@@ -142,9 +142,9 @@ def test_pull_delivers_a_change_after_the_server_clock_went_back(
 
 @pytest.mark.parametrize(("node_count", "expected_sizes"), [(6, [3, 3]), (7, [3, 3, 1])])
 def test_pages_hold_each_record_once_in_order(
-    monkeypatch, author, device, project, node_count, expected_sizes
+    monkeypatch, settings, author, device, project, node_count, expected_sizes
 ):
-    monkeypatch.setattr(record_queries, "MAX_PAGE_RECORD_COUNT", 3)
+    monkeypatch.setattr(settings, "sync_page_record_count", 3)
     items = [build_add_item(project) for _ in range(node_count)]
     push_accepted_items(author, *items)
 
@@ -167,9 +167,9 @@ def test_page_ends_early_when_its_text_is_long(
 
 
 def test_remaining_records_are_counted_in_a_bundle_and_on_request(
-    monkeypatch, author, device, project
+    monkeypatch, settings, author, device, project
 ):
-    monkeypatch.setattr(record_queries, "MAX_PAGE_RECORD_COUNT", 3)
+    monkeypatch.setattr(settings, "sync_page_record_count", 3)
     push_accepted_items(author, *[build_add_item(project) for _ in range(7)])
 
     bundle = device.download_bundle(project)
