@@ -60,8 +60,9 @@ export class TestServer implements SeedServer {
     await Promise.all([this.startApi(), mail.waitForReply(`${this.mailbox.url}/healthz`)]);
   }
 
-  async startApi(): Promise<void> {
-    const api = this.spawn(buildApiCommand(`127.0.0.1:${this.ports.api}`, this.workerCount));
+  async startApi(changedSettings: ServerSettings = {}): Promise<void> {
+    const command = buildApiCommand(`127.0.0.1:${this.ports.api}`, this.workerCount);
+    const api = new ServerProcess(command, { ...this.environment, ...changedSettings });
     this.processes.api = api;
     await api.waitForReply(`${this.apiUrl}/health`);
   }
@@ -71,9 +72,9 @@ export class TestServer implements SeedServer {
   }
 
   /** Restarts gunicorn on the same port, without waiting for open requests. */
-  async restart(): Promise<void> {
+  async restart(changedSettings?: ServerSettings): Promise<void> {
     await this.stopApi();
-    await this.startApi();
+    await this.startApi(changedSettings);
   }
 
   async stop(): Promise<void> {
