@@ -10,7 +10,7 @@ export const EMPTY_SHARDED_MAP: ShardedMap<never> = [];
 
 /** Keys are UUIDs, whose last two hexadecimal digits are evenly distributed. */
 function getShardIndex(key: string): number {
-  return (parseInt(key.slice(-2), 16) || 0) % SHARD_COUNT;
+  return Math.abs(parseInt(key.slice(-2), 16) || 0) % SHARD_COUNT;
 }
 
 export function getMapValue<Value>(map: ShardedMap<Value>, key: string): Value | undefined {
