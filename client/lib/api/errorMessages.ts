@@ -15,6 +15,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   email_in_use: "That e-mail address already has an account.",
   last_author: "An organisation needs at least one active plan author.",
 
+  invalid_schedule: "Some rows have problems. Correct them, then import again.",
+  project_not_open: "A submitted or complete project keeps its version. Return or reopen it first.",
   template_archived: "This template is archived. Restore it to use it.",
   template_not_on_device: "This template is not on this device yet. Sync, then try again.",
   template_version_conflict: "Someone else saved a newer version of this template.",

@@ -21,7 +21,7 @@ import type { AppScreenProps } from "@/navigation/routes";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { confirmPlanUpdates, loadPlanUpdates } from "@/store/projects/statusThunks";
 
-import { TemplateChangeList } from "./TemplateChangeList";
+import { TemplateChangeList } from "../shared/TemplateChangeList";
 
 export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpdate">) {
   const { projectId } = route.params;

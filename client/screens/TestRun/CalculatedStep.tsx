@@ -8,7 +8,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { selectNodeEvaluations } from "@/store/openProject/testRunSelectors";
 
-import { describeCalculation } from "./describeCalculation";
+import { describeCalculation } from "@/domain/describeCalculation";
 import { ReadingFooter } from "./ReadingFooter";
 import { ReadingDeviation, ReadingTitle } from "./ReadingSummary";
 import type { StepBodyProps } from "./stepBody";

@@ -1,13 +1,9 @@
 import { Controller, useWatch, type Control } from "react-hook-form";
 
 import { LabeledTextField, SelectField } from "@/components";
+import { allowsNegativeDesign } from "@/domain/units";
 
-import {
-  allowsNegativeDesign,
-  type NodeFormResult,
-  type NodeFormValues,
-  type TemplateChoice,
-} from "./nodeFormSchema";
+import { type NodeFormResult, type NodeFormValues, type TemplateChoice } from "./nodeFormSchema";
 
 export type NodeFormControl = Control<NodeFormValues, unknown, NodeFormResult>;
 

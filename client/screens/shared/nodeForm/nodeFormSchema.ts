@@ -6,7 +6,7 @@ import { parseNumberInput } from "@/domain/numbers";
 import { expandTagRange } from "@/domain/tagRange";
 import { createTextSchema } from "@/domain/textSchemas";
 import { canHaveTemplate } from "@/domain/tree";
-import { allowsNegative } from "@/domain/units";
+import { allowsNegativeDesign } from "@/domain/units";
 
 export interface TemplateChoice {
   id: string;
@@ -31,10 +31,6 @@ const fieldsSchema = z.object({
   templateId: z.string().nullable(),
   designTexts: z.record(z.string(), z.string().optional()),
 });
-
-export function allowsNegativeDesign(step: Step): boolean {
-  return step.input === "calculated" || allowsNegative(step.unit);
-}
 
 export function createNodeFormSchema({ sections, templates, locale }: NodeFormRules) {
   return fieldsSchema.transform((fields, context) => {

@@ -1,5 +1,5 @@
-import type { Calculation, NumberLocale, Step } from "@/domain/entities";
-import { formatNumber } from "@/domain/numberFormat";
+import type { Calculation, NumberLocale, Step } from "./entities";
+import { formatNumber } from "./numberFormat";
 
 function describeOperation({ operation }: Calculation, labels: string[]): string {
   switch (operation) {
