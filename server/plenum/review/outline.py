@@ -33,12 +33,16 @@ class OutlineNode(NamedTuple):
 
     @property
     def label(self) -> str:
-        return self.tag or self.name
+        """A system is known by its name, and anything else by its tag on the drawings."""
+        return self.name if self.kind == NodeKind.SYSTEM else self.tag or self.name
+
+    @property
+    def description(self) -> str:
+        return "" if self.name == self.label else self.name
 
     @property
     def title(self) -> str:
-        """The name, preceded by the tag unless the name contains it."""
-        return self.name if self.tag in self.name else f"{self.tag} {self.name}"
+        return f"{self.label} · {self.description}" if self.description else self.label
 
 
 class MarkCounts(NamedTuple):

@@ -159,7 +159,7 @@ def build_table(title: str | None, header: list[Block], body: list[Block]) -> li
     continued_title = build_text(f"{title} (continued)", styles.TABLE_TITLE) if title else []
     continuation_header = continued_title + header
     for block in body:
-        block.continuation_header = continuation_header
+        block.continuation_header = [*continuation_header, *block.continuation_header]
     return [*(build_subheading(title) if title else []), *header, *body]
 
 

@@ -21,7 +21,7 @@ TERMS = {
     "% design": "The final reading as a percent of the design value",
     "Diff.": "The final reading minus the design value, in the step's unit",
     FLAG: "Out of tolerance. A reading exactly on the limit is within tolerance.",
-    NOT_APPLICABLE: "Not applicable, for the reason given below the row. Left out of totals.",
+    NOT_APPLICABLE: "Not applicable, for the reason given with it. Left out of totals.",
     NO_VALUE: "Not recorded",
     "Rows covered": "How many rows a total includes, where some have no value",
 }

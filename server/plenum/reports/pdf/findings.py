@@ -7,7 +7,7 @@ from plenum.reports.pdf import styles
 from plenum.reports.pdf.blocks import Block, Cell, Column, build_simple_table, build_text
 from plenum.reports.pdf.pagination import Section
 from plenum.reports.pdf.reading_cells import PhotoNumbers, build_value_cell, describe_photos
-from plenum.reports.pdf.wording import format_date
+from plenum.reports.pdf.wording import describe_location, format_date
 from plenum.reports.snapshot import ItemResponse, ReportItem, ReportSnapshot
 from plenum.review.filters import is_flagged
 from plenum.review.readings import Reading
@@ -15,18 +15,18 @@ from plenum.review.readings import Reading
 DEFICIENCY_COLUMNS = [
     Column("No.", 30),
     Column("Status", 54),
-    Column("Item and step", 120),
-    Column("Description", 230),
-    Column("Last entry", 90),
+    Column("Item and step", 145),
+    Column("Description", 215),
+    Column("Last entry", 80),
 ]
 FLAGGED_COLUMNS = [
     Column("Item", 104),
     Column("Step", 120),
     Column("Design", 52, "right"),
-    Column("Tolerance", 66, "right"),
+    Column("Tolerance", 72, "right"),
     Column("Final", 52, "right"),
     Column("Unit", 48),
-    Column("% design or diff.", 72, "right"),
+    Column("% design or diff.", 78, "right"),
 ]
 STATUS_CELLS: dict[DeficiencyStatus | None, Cell] = {
     DeficiencyStatus.OPEN: Cell("Open", styles.CELL_FLAGGED),
@@ -44,10 +44,6 @@ def build_findings_section(snapshot: ReportSnapshot, photo_numbers: PhotoNumbers
             *build_flagged_list(snapshot),
         ],
     )
-
-
-def describe_location(item: ReportItem) -> str:
-    return f"{item.parent.label} / {item.node.label}" if item.parent else item.node.label
 
 
 def build_deficiency_log(snapshot: ReportSnapshot, photo_numbers: PhotoNumbers) -> list[Block]:

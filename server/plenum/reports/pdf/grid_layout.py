@@ -4,7 +4,13 @@ from dataclasses import dataclass
 
 from plenum.domain.tolerance import describe_tolerance
 from plenum.models import Step, TemplateVersion
-from plenum.reports.columns import ColumnKind, ColumnTotal, compute_totals, list_column_kinds
+from plenum.reports.columns import (
+    ColumnKind,
+    ColumnTotal,
+    compute_totals,
+    get_column_value,
+    list_column_kinds,
+)
 from plenum.reports.pdf import styles
 from plenum.reports.pdf.blocks import Cell
 from plenum.reports.pdf.reading_cells import build_value_cell, format_column_number
@@ -13,8 +19,8 @@ from plenum.reports.snapshot import ReportItem
 
 # The extra point keeps rounding from wrapping text that was measured to fit.
 CELL_MARGIN = 2 * styles.CELL_PADDING + 1
-MIN_ITEM_WIDTH, MAX_ITEM_WIDTH = 62, 140
-MAX_ANSWER_WIDTH = 110
+MIN_LABEL_WIDTH, MAX_LABEL_WIDTH = 62, 120
+MIN_TEXT_WIDTH, MAX_TEXT_WIDTH = 40, 110
 MAX_TITLE_WORD_WIDTH = 80
 MAX_TITLE_LINE_COUNT = 3
 
@@ -30,6 +36,13 @@ class StepColumns:
     totals: dict[ColumnKind, ColumnTotal]
 
 
+@dataclass(frozen=True)
+class Band:
+    # The width of the items' labels, and of their descriptions if the band shows those.
+    item_widths: list[float]
+    steps: list[StepColumns]
+
+
 def describe_step(step: Step) -> str:
     details = [step.unit, describe_tolerance(step) if len(list_column_kinds(step)) > 1 else None]
     return "\n".join([step.label, ", ".join(detail for detail in details if detail)])
@@ -42,9 +55,21 @@ def get_column_title(step: Step, kind: ColumnKind) -> str:
     return short_titles.get(kind, kind)
 
 
-def measure_item_width(items: list[ReportItem]) -> float:
-    title_width = max(measure_text(item.node.label, styles.CELL_STRONG) for item in items)
-    return min(max(title_width + CELL_MARGIN, MIN_ITEM_WIDTH), MAX_ITEM_WIDTH)
+def measure_item_widths(items: list[ReportItem]) -> list[float]:
+    """Return the width of the labels and, if any item has a description, of those."""
+    label_width = max(measure_text(item.node.label, styles.CELL_STRONG) for item in items)
+    widths = [min(max(label_width + CELL_MARGIN, MIN_LABEL_WIDTH), MAX_LABEL_WIDTH)]
+    if description_width := max(measure_text(item.node.description, styles.CELL) for item in items):
+        widths.append(min(max(description_width + CELL_MARGIN, MIN_TEXT_WIDTH), MAX_TEXT_WIDTH))
+    return widths
+
+
+def is_step_used(items: list[ReportItem], step_index: int) -> bool:
+    readings = [item.readings[step_index] for item in items]
+    return readings[0].step.required or any(
+        reading.response or get_column_value(reading, ColumnKind.FINAL) is not None
+        for reading in readings
+    )
 
 
 def measure_step(step: Step, step_index: int, items: list[ReportItem]) -> StepColumns:
@@ -59,7 +84,7 @@ def measure_step(step: Step, step_index: int, items: list[ReportItem]) -> StepCo
         column_cells.add(Cell(get_column_title(step, kind), styles.COLUMN_SUBTITLE))
         column_cells.update(build_total_cells(totals.get(kind, ColumnTotal()), kind))
         width = max(measure_text(cell.text, cell.style) for cell in column_cells) + CELL_MARGIN
-        widths.append(min(width, MAX_ANSWER_WIDTH) if kind is ColumnKind.ANSWER else width)
+        widths.append(min(width, MAX_TEXT_WIDTH) if kind is ColumnKind.ANSWER else width)
     scale = max(1, measure_title_width(step) / sum(widths))
     return StepColumns(step, step_index, kinds, [width * scale for width in widths], cells, totals)
 
@@ -84,29 +109,31 @@ def build_total_cells(total: ColumnTotal, kind: ColumnKind) -> tuple[Cell, Cell,
     )
 
 
-def split_bands(
-    version: TemplateVersion, items: list[ReportItem], item_width: float
-) -> list[list[StepColumns]]:
-    """Use as few bands as fit, and make their widths about equal."""
-    steps = [measure_step(step, index, items) for index, step in enumerate(version.steps)]
-    band_width = styles.CONTENT_WIDTH - item_width
-    bands = pack_steps(steps, band_width)
-    while len(bands) > 1 and band_width > MIN_ITEM_WIDTH:
-        band_width -= styles.CELL_PADDING
-        narrower_bands = pack_steps(steps, band_width)
+def split_bands(version: TemplateVersion, items: list[ReportItem]) -> list[Band]:
+    """Leave out optional steps that no item answered. Only the first band has descriptions."""
+    indexes = range(len(version.steps))
+    used_indexes = [index for index in indexes if is_step_used(items, index)] or indexes
+    steps = [measure_step(version.steps[index], index, items) for index in used_indexes]
+    item_widths = measure_item_widths(items)
+    page_width = styles.CONTENT_WIDTH
+    bands = pack_steps(steps, item_widths, page_width)
+    # Packing for the narrowest page that needs no further band spreads the steps evenly.
+    while 1 < len(bands) < len(steps):
+        page_width -= styles.CELL_PADDING
+        narrower_bands = pack_steps(steps, item_widths, page_width)
         if len(narrower_bands) > len(bands):
             break
         bands = narrower_bands
     return bands
 
 
-def pack_steps(steps: list[StepColumns], band_width: float) -> list[list[StepColumns]]:
-    bands: list[list[StepColumns]] = []
-    used_width = float("inf")
+def pack_steps(steps: list[StepColumns], item_widths: list[float], page_width: float) -> list[Band]:
+    bands = [Band(item_widths, [])]
+    used_width = sum(item_widths)
     for step in steps:
-        if used_width + sum(step.widths) > band_width:
-            bands.append([])
-            used_width = 0
-        bands[-1].append(step)
+        if bands[-1].steps and used_width + sum(step.widths) > page_width:
+            bands.append(Band(item_widths[:1], []))
+            used_width = item_widths[0]
+        bands[-1].steps.append(step)
         used_width += sum(step.widths)
     return bands

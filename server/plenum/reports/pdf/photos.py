@@ -11,12 +11,11 @@ from reportlab.lib.utils import ImageReader
 
 from plenum.reports.pdf import styles
 from plenum.reports.pdf.blocks import Block, build_text
-from plenum.reports.pdf.findings import describe_location
 from plenum.reports.pdf.pagination import Section
 from plenum.reports.pdf.painter import PagePainter
 from plenum.reports.pdf.reading_cells import PhotoNumbers
 from plenum.reports.pdf.typography import truncate_text
-from plenum.reports.pdf.wording import format_date
+from plenum.reports.pdf.wording import describe_location, format_date
 from plenum.reports.snapshot import ItemResponse, ReportSnapshot
 
 PHOTOS_PER_ROW = 2

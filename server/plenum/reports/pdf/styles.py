@@ -40,7 +40,6 @@ RED = parse_color("#B91C1C")
 RED_TINT = parse_color("#FEE9E7")
 
 SECTION_TITLE = TextStyle(EXTRA_BOLD, 19, NAVY)
-SYSTEM_TITLE = TextStyle(EXTRA_BOLD, 14, NAVY)
 TABLE_TITLE = TextStyle(BOLD, 10.5, DARK_BLUE)
 BODY = TextStyle(REGULAR, 10, INK)
 BODY_STRONG = TextStyle(BOLD, 10, INK)

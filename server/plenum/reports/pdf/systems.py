@@ -4,7 +4,7 @@ from plenum.models import TemplateVersion
 from plenum.reports.columns import format_count
 from plenum.reports.pdf import styles
 from plenum.reports.pdf.blocks import Block, build_text
-from plenum.reports.pdf.grid_layout import measure_item_width, split_bands
+from plenum.reports.pdf.grid_layout import split_bands
 from plenum.reports.pdf.pagination import Section
 from plenum.reports.pdf.reading_cells import PhotoNumbers
 from plenum.reports.pdf.reading_form import build_reading_form
@@ -32,8 +32,7 @@ def build_template_tables(
     version: TemplateVersion, items: list[ReportItem], photo_numbers: PhotoNumbers
 ) -> list[Block]:
     """Print a grid, or a form for each item if that takes no more tables."""
-    item_width = measure_item_width(items)
-    bands = split_bands(version, items, item_width)
+    bands = split_bands(version, items)
     if len(items) <= len(bands):
         return [
             block for item in items for block in build_reading_form(item, version, photo_numbers)
@@ -41,6 +40,6 @@ def build_template_tables(
     blocks = []
     for number, band in enumerate(bands, start=1):
         part = f", part {number} of {len(bands)}" if len(bands) > 1 else ""
-        grid = ReadingGrid(items, band, item_width, photo_numbers)
+        grid = ReadingGrid(items, band, photo_numbers)
         blocks += grid.build_blocks(version.template_name + part)
     return blocks

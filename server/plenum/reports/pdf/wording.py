@@ -1,6 +1,7 @@
 from datetime import date
 
 from plenum.domain.enums import WorkType
+from plenum.reports.snapshot import ReportItem
 
 REPORT_TITLES = {
     WorkType.TAB: "Test, Adjust and Balance Report",
@@ -47,3 +48,7 @@ UNIT_NAMES = {
 
 def format_date(day: date) -> str:
     return f"{day:%b} {day.day}, {day.year}"
+
+
+def describe_location(item: ReportItem) -> str:
+    return f"{item.parent.label} / {item.node.label}" if item.parent else item.node.label
