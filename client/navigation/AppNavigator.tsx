@@ -14,6 +14,10 @@ import { AssignScreen } from "@/screens/Assign/AssignScreen";
 import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
 import { TeamScreen } from "@/screens/Team/TeamScreen";
 import { TreeEditorScreen } from "@/screens/TreeEditor/TreeEditorScreen";
+import { TemplateEditorScreen } from "@/screens/TemplateEditor/TemplateEditorScreen";
+import { StarterTemplatesScreen } from "@/screens/StarterTemplates/StarterTemplatesScreen";
+import { ProjectTemplatesScreen } from "@/screens/ProjectTemplates/ProjectTemplatesScreen";
+import { ScheduleImportScreen } from "@/screens/ScheduleImport/ScheduleImportScreen";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
 import type { AppRouteParams } from "./routes";
@@ -50,6 +54,22 @@ export function AppNavigator({ isSignedIn }: AppNavigatorProps) {
           <Stack.Screen name="Assign" component={AssignScreen} options={MODAL_OPTIONS} />
           <Stack.Screen name="TreeEditor" component={TreeEditorScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen
+            name="TemplateEditor"
+            component={TemplateEditorScreen}
+            options={MODAL_OPTIONS}
+          />
+          <Stack.Screen
+            name="StarterTemplates"
+            component={StarterTemplatesScreen}
+            options={MODAL_OPTIONS}
+          />
+          <Stack.Screen name="ProjectTemplates" component={ProjectTemplatesScreen} />
+          <Stack.Screen
+            name="ScheduleImport"
+            component={ScheduleImportScreen}
+            options={MODAL_OPTIONS}
+          />
           <Stack.Screen name="Team" component={TeamScreen} />
         </Stack.Group>
       )}

@@ -11,6 +11,7 @@ import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { ProjectsScreen } from "@/screens/Projects/ProjectsScreen";
 import { SettingsScreen } from "@/screens/Settings/SettingsScreen";
 import { SyncScreen } from "@/screens/Sync/SyncScreen";
+import { TemplatesScreen } from "@/screens/Templates/TemplatesScreen";
 import { selectUnsyncedCount } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
@@ -63,7 +64,7 @@ export function TabsNavigator() {
       })}
     >
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
-      {isAuthor && null}
+      {isAuthor && <Tabs.Screen name="Templates" component={TemplatesScreen} />}
       <Tabs.Screen name="Sync" component={SyncScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

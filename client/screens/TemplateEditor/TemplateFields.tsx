@@ -1,0 +1,37 @@
+import { createSelectOptions, SurfaceCard } from "@/components";
+import { WORK_TYPE_LABELS } from "@/domain/labels";
+import { MAX_NAME_LENGTH } from "@/domain/limits";
+
+import { FormSelectField } from "../shared/FormSelectField";
+import { FormTextField } from "../shared/FormTextField";
+import type { TemplateFormControl } from "./useTemplateForm";
+
+const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
+
+interface TemplateFieldsProps {
+  control: TemplateFormControl;
+  isReadOnly: boolean;
+}
+
+export function TemplateFields({ control, isReadOnly }: TemplateFieldsProps) {
+  return (
+    <SurfaceCard>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Kind of equipment or test"
+        characterLimit={MAX_NAME_LENGTH}
+        editable={!isReadOnly}
+        enterKeyHint="done"
+      />
+      <FormSelectField
+        control={control}
+        name="work_type"
+        label="Work type"
+        options={WORK_TYPE_OPTIONS}
+        disabled={isReadOnly}
+      />
+    </SurfaceCard>
+  );
+}

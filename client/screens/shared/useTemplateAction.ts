@@ -1,0 +1,31 @@
+import { useToast } from "@/components";
+import { describeError } from "@/lib/api/errorMessages";
+import type { CatalogueTemplate } from "@/lib/database";
+import {
+  useApplyTemplateActionMutation,
+  type TemplateAction,
+} from "@/store/templates/templatesApi";
+
+const OUTCOME_MESSAGES: Record<TemplateAction, string> = {
+  duplicate: "Template duplicated",
+  archive: "Template archived",
+  restore: "Template restored",
+};
+
+export function useTemplateAction() {
+  const showToast = useToast();
+  const [applyAction, { isLoading, originalArgs }] = useApplyTemplateActionMutation();
+
+  /** Reports the outcome in a toast. Resolves to the changed or new template, unless it failed. */
+  async function runAction(template: CatalogueTemplate, action: TemplateAction) {
+    const { data, error } = await applyAction({ templateId: template.id, action });
+    showToast(
+      data
+        ? { message: OUTCOME_MESSAGES[action] }
+        : { tone: "danger", message: describeError(error) },
+    );
+    return data;
+  }
+
+  return { runAction, busyTemplateId: isLoading ? originalArgs?.templateId : undefined };
+}
