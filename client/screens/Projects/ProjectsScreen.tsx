@@ -13,22 +13,19 @@ import {
   ScreenLayout,
   SearchField,
   SelectPill,
-  useToast,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { PROJECT_STATUS_LABELS, WORK_TYPE_LABELS } from "@/domain/labels";
 import { useAccount } from "@/hooks/useAccount";
-import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useAppStore";
+import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { describeError } from "@/lib/api/errorMessages";
+import { useManualRefresh } from "@/hooks/useManualRefresh";
 import type { TabScreenProps } from "@/navigation/routes";
 import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
 import { SessionExpiredNotice } from "@/screens/shared/SessionExpiredNotice";
 import { SyncNoticeList } from "@/screens/shared/SyncNoticeList";
 import { selectIsOnline } from "@/store/device";
 import { selectProjects } from "@/store/projects/projectsSlice";
-import { selectSyncState } from "@/store/sync/syncSlice";
-import { syncNow } from "@/store/sync/syncThunks";
 
 import { EMPTY_PROJECT_FILTERS, filterProjects } from "./filterProjects";
 import { NoProjectsMessage } from "./NoProjectsMessage";
@@ -38,23 +35,12 @@ const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 const STATUS_OPTIONS = createSelectOptions(PROJECT_STATUS_LABELS);
 
 export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
-  const dispatch = useAppDispatch();
-  const store = useAppStore();
-  const showToast = useToast();
   const account = useAccount();
   const isOnline = useAppSelector(selectIsOnline);
   const projects = useFocusedSelector(selectProjects);
   const [filters, setFilters] = useState(EMPTY_PROJECT_FILTERS);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useManualRefresh();
   const hasProjects = projects.length > 0;
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await dispatch(syncNow());
-    setIsRefreshing(false);
-    const { failure } = selectSyncState(store.getState());
-    if (failure) showToast({ tone: "danger", message: describeError(failure) });
-  }
 
   const header = (
     <GradientHeader
@@ -116,7 +102,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectListItem project={item} />}
         refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -133,7 +119,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
           <NoProjectsMessage
             isFiltered={hasProjects}
             onClearFilters={() => setFilters(EMPTY_PROJECT_FILTERS)}
-            onRefresh={handleRefresh}
+            onRefresh={refresh}
           />
         }
       />
