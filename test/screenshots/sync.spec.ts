@@ -83,6 +83,7 @@ test("Sync", async ({ organisation, author, technician, openDevice }) => {
   await page.getByRole("button", { name: "Keep 10 photos" }).click();
 
   await page.getByRole("button", { name: "Keep 490 CFM" }).click();
+  await expect(page.getByRole("radio")).toHaveCount(0);
   await device.captureScreen("sync-failed", { allSizes: true });
   await page.getByRole("button", { name: "Discard EF-2 · Airflow" }).click();
   await device.captureScreen("sync-discard");

@@ -1,12 +1,33 @@
-import type { DisplayedResponse } from "@/domain/entities";
+import { type DisplayedResponse, EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
-import { selectResponseCopies } from "./repositories/responseRepository";
+import { selectResponseRecords } from "./repositories/responseRepository";
 import { selectSyncItems } from "./repositories/syncItemRepository";
-import type { ResponseCopy, ResponsesByNodeId, ResponseSyncItem } from "./types";
+import type { ResponseRecord, ResponsesByNodeId, ResponseSyncItem } from "./types";
 
-function displayResponseCopy({ server_rev, ...copy }: ResponseCopy): DisplayedResponse {
-  return { ...copy, base_rev: server_rev, sync_state: null };
+/** Restores the omitted defaults field by field: spreading is much slower without a JIT. */
+export function displayResponseRecord(record: ResponseRecord): DisplayedResponse {
+  const empty = EMPTY_RESPONSE_CONTENT;
+  return {
+    node_id: record.node_id,
+    step_key: record.step_key,
+    step_id: record.step_id,
+    value_num: record.value_num ?? empty.value_num,
+    value_text: record.value_text ?? empty.value_text,
+    initial_num: record.initial_num ?? empty.initial_num,
+    na: record.na ?? empty.na,
+    na_reason: record.na_reason ?? empty.na_reason,
+    note: record.note ?? empty.note,
+    photo_ids: record.photo_ids ?? empty.photo_ids,
+    deficiency_status: record.deficiency_status ?? empty.deficiency_status,
+    deficiency_description: record.deficiency_description ?? empty.deficiency_description,
+    deficiency_number: record.deficiency_number ?? null,
+    entry_method: record.entry_method ?? "typed",
+    entered_by: record.entered_by,
+    entered_at: record.entered_at,
+    base_rev: record.server_rev,
+    sync_state: null,
+  };
 }
 
 /** Shows item over the response that it edits, in place, and returns the result. */
@@ -28,8 +49,8 @@ export async function readResponses(
   nodeIds: readonly string[],
 ): Promise<ResponsesByNodeId> {
   const responsesByNodeId: ResponsesByNodeId = Object.fromEntries(nodeIds.map((id) => [id, {}]));
-  for (const copy of await selectResponseCopies(sql, projectId, nodeIds)) {
-    (responsesByNodeId[copy.node_id] ??= {})[copy.step_key] = displayResponseCopy(copy);
+  for (const record of await selectResponseRecords(sql, projectId, nodeIds)) {
+    (responsesByNodeId[record.node_id] ??= {})[record.step_key] = displayResponseRecord(record);
   }
   for (const item of await selectSyncItems(sql, "response", projectId, nodeIds)) {
     overlayResponseItem(responsesByNodeId, item);

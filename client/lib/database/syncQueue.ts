@@ -2,8 +2,9 @@ import type { EquipmentNode, Step } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import { readNodes } from "./displayedNodes";
+import { displayResponseRecord } from "./displayedResponses";
 import { selectProjects } from "./repositories/projectRepository";
-import { selectResponseCopies } from "./repositories/responseRepository";
+import { selectResponseRecords } from "./repositories/responseRepository";
 import { countSyncItemsByEntity, selectProjectSyncItems } from "./repositories/syncItemRepository";
 import { selectPinnedVersions, selectVersionsByStepIds } from "./repositories/templateRepository";
 import { selectUserNames } from "./repositories/userRepository";
@@ -65,11 +66,12 @@ async function readConflicts(
     (item): item is ResponseSyncItem => item.entity === "response" && item.state === "conflict",
   );
   const nodeIds = listNodeIds(conflictItems);
-  const copies = indexByResponseKey(await selectResponseCopies(sql, projectId, nodeIds));
+  const records = indexByResponseKey(await selectResponseRecords(sql, projectId, nodeIds));
   const userNames = await selectUserNames(sql);
   return (await describeSyncItems(sql, projectId, conflictItems)).flatMap((described) => {
-    const serverCopy = copies.get(formatResponseKey(described.item));
-    if (!serverCopy) return [];
+    const record = records.get(formatResponseKey(described.item));
+    if (!record) return [];
+    const serverCopy = { ...displayResponseRecord(record), server_rev: record.server_rev };
     return { ...described, serverCopy, serverUserName: userNames[serverCopy.entered_by] ?? null };
   });
 }

@@ -35,7 +35,7 @@ export function ConflictVersion({
   const { item, serverCopy, serverUserName, node, step } = conflict;
   const response = side === "device" ? item.payload : serverCopy;
   const userName = response.entered_by === item.payload.entered_by ? "You" : serverUserName;
-  const byline = `${userName ?? "A teammate"}, ${formatTimeWithDay(response.entered_at)}`;
+  const byline = [userName ?? "A teammate", formatTimeWithDay(response.entered_at)];
   const value =
     describeValue(response, step, locale) ?? (step?.input === "photo" ? null : "No value");
   const details = describeDetails(response, step, locale);
@@ -45,7 +45,9 @@ export function ConflictVersion({
     <SpringPressable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={[SIDE_LABELS[side], value, ...details, byline].filter(Boolean).join(", ")}
+      accessibilityLabel={[SIDE_LABELS[side], value, ...details, ...byline]
+        .filter(Boolean)
+        .join(", ")}
       onPress={onSelect}
       style={[
         styles.version,
@@ -92,7 +94,7 @@ export function ConflictVersion({
         </AppText>
       ))}
       <AppText variant="caption" color="textMuted" style={styles.byline}>
-        {byline}
+        {byline.join(isStacked ? ", " : "\n")}
       </AppText>
     </SpringPressable>
   );

@@ -14,7 +14,6 @@ import { formatCount } from "@/domain/countFormat";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { ThumbnailImage } from "@/screens/shared/PhotoStrip";
 
-const TILE_SIZE = 104;
 const MARK_SIZE = 26;
 
 interface PhotoChoiceSheetProps {
@@ -93,8 +92,8 @@ export function PhotoChoiceSheet({
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spaceScale.sm },
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    width: "31.5%",
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,

@@ -7,22 +7,20 @@ import { formatCount } from "@/domain/countFormat";
 import { describeErrorCode } from "@/lib/api/errorMessages";
 import type { ProjectSyncQueue } from "@/lib/database";
 import { cancelQueuedSubmit } from "@/store/projects/statusThunks";
-import { retryFailedItems } from "@/store/sync/queueThunks";
 
-import { countQueueItems, listFailedItems } from "./queueRows";
+import { countQueueItems } from "./queueRows";
 import { useQueueAction } from "./useQueueAction";
 
 interface ProjectQueueStatusProps {
   queue: ProjectSyncQueue;
 }
 
-/** Everything about a project's queue that is not a single conflict or refused item. */
+/** A project's pending changes and its Submit. */
 export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
   const navigation = useNavigation();
   const runAction = useQueueAction();
   const { project } = queue;
   const projectId = project.id;
-  const failedIds = listFailedItems(queue).map(({ item }) => item.id);
   const isSubmitHeld = project.conflict_count + project.failed_count > 0;
   const waitingCount = countQueueItems([queue]).pendingCount - (project.is_submit_queued ? 1 : 0);
 
@@ -53,7 +51,7 @@ export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
           title="Submit queued"
           message={
             isSubmitHeld
-              ? "It goes out once the changes below are settled."
+              ? "It goes out once the changes above are settled."
               : "It goes out at the next sync."
           }
           action={{
@@ -76,19 +74,6 @@ export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
               navigation.navigate(project.has_plan_update ? "PlanUpdate" : "ProjectTree", {
                 projectId,
               }),
-          }}
-          style={styles.block}
-        />
-      )}
-      {failedIds.length > 1 && (
-        <InlineNotice
-          tone="danger"
-          title={`${formatCount(failedIds.length, "change")} failed`}
-          message="They are still saved on this device."
-          action={{
-            label: "Retry all",
-            accessibilityLabel: `Retry all in ${project.name}`,
-            onPress: () => runAction(retryFailedItems(projectId, failedIds)),
           }}
           style={styles.block}
         />

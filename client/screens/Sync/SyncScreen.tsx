@@ -25,6 +25,7 @@ import { EmptyQueueMessage } from "./EmptyQueueMessage";
 import { ProjectQueueStatus } from "./ProjectQueueStatus";
 import { buildQueueRows, countQueueItems, type QueueRow } from "./queueRows";
 import { RefusedItemCard } from "./RefusedItemCard";
+import { RetryAllNotice } from "./RetryAllNotice";
 import { SyncActionBar } from "./SyncActionBar";
 import { SyncNotices } from "./SyncNotices";
 
@@ -38,6 +39,8 @@ function renderRow({ item: row }: ListRenderItemInfo<QueueRow>) {
           style={styles.row}
         />
       );
+    case "retryAll":
+      return <RetryAllNotice queue={row.queue} />;
     case "status":
       return <ProjectQueueStatus queue={row.queue} />;
     case "conflict":

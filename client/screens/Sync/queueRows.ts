@@ -1,7 +1,7 @@
 import type { ProjectSyncQueue, RefusedSyncItem, ResponseConflict } from "@/lib/database";
 
 export type QueueRow = { key: string } & (
-  | { type: "heading" | "status"; queue: ProjectSyncQueue }
+  | { type: "heading" | "retryAll" | "status"; queue: ProjectSyncQueue }
   | { type: "conflict"; conflict: ResponseConflict }
   | { type: "refused"; refused: RefusedSyncItem }
 );
@@ -32,19 +32,23 @@ export function countQueueItems(queues: readonly ProjectSyncQueue[]): QueueCount
   return counts;
 }
 
+/** Within a project, what needs the user's decision comes first. */
 export function buildQueueRows(queues: readonly ProjectSyncQueue[]): QueueRow[] {
   return queues.flatMap((queue): QueueRow[] => [
     { type: "heading", key: `heading:${queue.project.id}`, queue },
-    { type: "status", key: `status:${queue.project.id}`, queue },
     ...queue.conflicts.map((conflict): QueueRow => {
       // A newer server revision is a new question, so it resets the card's selection.
       const key = `${conflict.item.id}:${conflict.serverCopy.server_rev}`;
       return { type: "conflict", key, conflict };
     }),
+    ...(listFailedItems(queue).length > 1
+      ? [{ type: "retryAll", key: `retryAll:${queue.project.id}`, queue } as const]
+      : []),
     ...queue.refusedItems.map((refused): QueueRow => ({
       type: "refused",
       key: refused.item.id,
       refused,
     })),
+    { type: "status", key: `status:${queue.project.id}`, queue },
   ]);
 }

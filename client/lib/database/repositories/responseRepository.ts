@@ -1,7 +1,6 @@
-import { EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
-import type { ResponseCopy, ResponseKey, ResponseRecord } from "../types";
+import type { ResponseKey, ResponseRecord } from "../types";
 import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
 
 export interface OwnRevisionRange extends ResponseKey {
@@ -9,27 +8,24 @@ export interface OwnRevisionRange extends ResponseKey {
   last_rev: number;
 }
 
-const RECORD_DEFAULTS = {
-  ...EMPTY_RESPONSE_CONTENT,
-  entry_method: "typed",
-  deficiency_number: null,
-} as const;
-
 const UPSERT_COPIES = `
   INSERT INTO response_copies
   SELECT ?, value ->> 'node_id', value ->> 'step_key', value ->> 'server_rev', value
   FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET server_rev = excluded.server_rev, record = excluded.record`;
 
-export async function selectResponseCopies(
+export async function selectResponseRecords(
   sql: SqlConnection,
   projectId: string,
   nodeIds: readonly string[],
-): Promise<ResponseCopy[]> {
+): Promise<ResponseRecord[]> {
   const condition = buildNodeCondition(projectId, nodeIds);
-  const query = `SELECT record FROM response_copies WHERE ${condition.sql}`;
-  const records = await selectRecords<ResponseRecord>(sql, query, condition.parameters);
-  return records.map((record) => ({ ...RECORD_DEFAULTS, ...record }));
+  // One JSON array crosses the native boundary and is parsed much faster than a row a record.
+  const query = `
+    SELECT '[' || coalesce(group_concat(record), '') || ']' AS record
+    FROM response_copies WHERE ${condition.sql}`;
+  const [records = []] = await selectRecords<ResponseRecord[]>(sql, query, condition.parameters);
+  return records;
 }
 
 /** An equal revision replaces the copy: the server's record supersedes an acknowledged edit. */
