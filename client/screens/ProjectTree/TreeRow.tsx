@@ -176,9 +176,9 @@ function TreeRowMarks({ node, rollup }: { node: DisplayedNode; rollup: Rollup | 
 const styles = StyleSheet.create({
   row: { minHeight: 62, flexDirection: "row", borderBottomWidth: 1 },
   toggle: { alignItems: "flex-end", justifyContent: "center", paddingRight: 10 },
-  body: { flex: 1, flexDirection: "row", alignItems: "center", paddingVertical: spaceScale.sm },
+  body: { flex: 1, flexDirection: "row", alignItems: "center", paddingVertical: spaceScale.xs },
   titles: { flex: 1, marginLeft: 10, marginRight: spaceScale.xs },
-  marks: { flexDirection: "row", alignItems: "center", gap: spaceScale.xs },
+  marks: { flexDirection: "column-reverse", alignItems: "flex-end", gap: spaceScale.xxs },
   trailingIcon: { width: controlSizes.touchTarget, alignItems: "center" },
   sheetButton: { width: controlSizes.touchTarget, alignItems: "center", justifyContent: "center" },
 });

@@ -38,11 +38,6 @@ export function AddNodesSheet({ parents, onClose }: AddNodesSheetProps) {
   const usualKind =
     parents.length === 0 ? "system" : kinds.includes("point") ? "point" : "equipment";
 
-  function getSubmitLabel(tagCount: number): string {
-    const nodeCount = tagCount * parentIds.length;
-    return nodeCount === 1 ? "Add" : `Add ${formatCount(nodeCount, "item")}`;
-  }
-
   function handleSubmit(result: NodeFormResult) {
     return dispatch(
       addNodes({
@@ -62,7 +57,7 @@ export function AddNodesSheet({ parents, onClose }: AddNodesSheetProps) {
       sections={["kind", "label", "range", "template"]}
       kinds={kinds}
       defaultValues={{ kind: usualKind }}
-      getSubmitLabel={getSubmitLabel}
+      getSubmitLabel={(tagCount) => `Add ${formatCount(tagCount * parentIds.length, "item")}`}
       onSubmit={handleSubmit}
       onClose={onClose}
     />

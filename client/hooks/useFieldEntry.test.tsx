@@ -1,0 +1,68 @@
+import { act, renderHook } from "@testing-library/react-native";
+
+import { useFieldEntry } from "./useFieldEntry";
+
+function renderFocusedEntry(save = jest.fn(async () => {})) {
+  const hook = renderHook(
+    (field) =>
+      useFieldEntry({
+        ...field,
+        save,
+        format: String,
+        parse: (text) =>
+          /^\d+$/.test(text)
+            ? { isValid: true, value: Number(text) }
+            : { isValid: false, message: "Enter digits." },
+        revertsWhenInvalid: true,
+      }),
+    { initialProps: { value: 400, baseRev: 1 } },
+  );
+  act(() => hook.result.current.handleFocus());
+  const typeText = (text) => act(async () => hook.result.current.handleChangeText(text));
+  return { ...hook, save, typeText };
+}
+
+test("saveState is not saved until the save resolves", async () => {
+  const { result, typeText } = renderFocusedEntry(jest.fn(() => new Promise(() => {})));
+
+  await typeText("410");
+
+  expect(result.current.saveState).toBe("saving");
+});
+
+test("a failed save keeps the typed text after blur, marked as not saved", async () => {
+  const { result, typeText } = renderFocusedEntry(
+    jest.fn(() => Promise.reject(new Error("disk full"))),
+  );
+
+  await typeText("410");
+  act(() => result.current.handleBlur());
+
+  expect(result.current).toMatchObject({ text: "410", saveState: "not_saved" });
+});
+
+test("invalid text restores the value from before the focus, not its valid prefix", async () => {
+  const { save, typeText } = renderFocusedEntry();
+
+  await typeText("45");
+  await typeText("45x");
+
+  expect(save).toHaveBeenLastCalledWith(400, 1);
+});
+
+test("a pulled value does not change the text of a focused input", () => {
+  const { result, rerender } = renderFocusedEntry();
+
+  rerender({ value: 480, baseRev: 2 });
+
+  expect(result.current.text).toBe("400");
+});
+
+test("a save after a pull carries the baseRev from when the input gained focus", async () => {
+  const { save, rerender, typeText } = renderFocusedEntry();
+  rerender({ value: 480, baseRev: 2 });
+
+  await typeText("410");
+
+  expect(save).toHaveBeenCalledWith(410, 1);
+});
