@@ -40,7 +40,7 @@ async function checkPortsAreFree(): Promise<void> {
 }
 
 function toShellCommand(command: Command): string {
-  return command.map((word) => JSON.stringify(word)).join(" ");
+  return ["exec", ...command.map((word) => JSON.stringify(word))].join(" ");
 }
 
 function listProcesses(serverEnvironment: NodeJS.ProcessEnv) {
