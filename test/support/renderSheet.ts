@@ -1,0 +1,20 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { renderApp } from "./renderApp";
+import { PROJECT_ID } from "./seededDatabase";
+import { seedSheet, SYSTEM_ID, type SheetOptions } from "./sheetSetup";
+
+export async function renderSheet(options: SheetOptions) {
+  const app = await renderApp(await seedSheet(options));
+  await app.navigate("SummarySheet", { projectId: PROJECT_ID, nodeId: SYSTEM_ID });
+  await screen.findByRole("button", { name: "Open SD-1" }, { timeout: 10_000 });
+  return app;
+}
+
+/** Types into the open cell editor. A test renderer sends no focus event by itself. */
+export async function typeInEditor(label: string, ...texts: string[]): Promise<void> {
+  fireEvent(screen.getByLabelText(label), "focus");
+  for (const text of texts) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
