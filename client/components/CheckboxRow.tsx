@@ -47,7 +47,9 @@ export function CheckboxRow({
         testID="checkbox-mark"
         style={[
           styles.box,
-          !value && { borderWidth: 2, borderColor: colors.controlOutline },
+          value
+            ? { backgroundColor: colors.primary }
+            : { borderWidth: 2, borderColor: colors.controlOutline },
           disabled && styles.dimmed,
         ]}
       >
@@ -79,8 +81,14 @@ export function CheckboxRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  box: { width: BOX_SIZE, height: BOX_SIZE, borderRadius: cornerRadii.small, overflow: "hidden" },
-  checkbox: { width: BOX_SIZE, height: BOX_SIZE },
+  box: {
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: cornerRadii.small,
+  },
+  checkbox: { width: 22, height: 22 },
   labelArea: {
     flex: 1,
     minHeight: controlSizes.touchTarget,

@@ -107,7 +107,6 @@ function ReadingInput({ editor, slot, entry, children }: ReadingInputProps) {
               step.records_initial ? `${step.label}, ${caption.toLowerCase()}` : step.label
             }
             inputMode="decimal"
-            selectTextOnFocus
             blurOnSubmit={false}
             onSubmitEditing={() => fieldRegistry.moveFocus(field, "next")}
             style={[styles.input, isLarge && styles.largeInput]}

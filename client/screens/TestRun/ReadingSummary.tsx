@@ -10,7 +10,9 @@ import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { StepTitle } from "./StepTitle";
 
 /** Reserved for the verdict chip, so that the label does not rewrap as the user types. */
-const VERDICT_CHIP_WIDTH = 152;
+const VERDICT_CHIP_SIZE = { minWidth: 152, minHeight: 23 };
+/** A longer label needs the full width of the card. */
+const MAX_LABEL_LENGTH_BESIDE_CHIP = 24;
 
 interface ReadingProps {
   step: Step;
@@ -31,21 +33,26 @@ export function ReadingTitle({ isMissing, ...reading }: ReadingProps & { isMissi
   const locale = useNumberLocale();
   const designText = describeDesign(reading, locale);
   const canBeJudged = evaluation.designValue !== null && describeTolerance(step, locale) !== null;
+  const isChipBelowLabel = canBeJudged && step.label.length > MAX_LABEL_LENGTH_BESIDE_CHIP;
+  const chip = (
+    <View style={[styles.chipSlot, canBeJudged && styles.verdictSlot]}>
+      {isMissing && evaluation.value === null ? (
+        <StatusChip label="Required" />
+      ) : (
+        <VerdictChip verdict={evaluation.verdict} />
+      )}
+    </View>
+  );
   return (
     <View style={styles.title}>
-      <StepTitle label={step.label}>
-        <View style={[styles.chipSlot, canBeJudged && styles.verdictSlot]}>
-          {isMissing && evaluation.value === null ? (
-            <StatusChip label="Required" />
-          ) : (
-            <VerdictChip verdict={evaluation.verdict} />
-          )}
-        </View>
-      </StepTitle>
+      <StepTitle label={step.label}>{!isChipBelowLabel && chip}</StepTitle>
       {designText !== null && (
-        <AppText variant="secondary" color="textMuted">
-          {designText}
-        </AppText>
+        <View style={styles.designRow}>
+          <AppText variant="secondary" color="textMuted" style={styles.designText}>
+            {designText}
+          </AppText>
+          {isChipBelowLabel && chip}
+        </View>
       )}
     </View>
   );
@@ -76,6 +83,8 @@ export function ReadingDeviation({ step, evaluation }: ReadingProps) {
 const styles = StyleSheet.create({
   title: { gap: spaceScale.xxs },
   chipSlot: { alignItems: "flex-end" },
-  verdictSlot: { minWidth: VERDICT_CHIP_WIDTH },
+  verdictSlot: VERDICT_CHIP_SIZE,
+  designRow: { flexDirection: "row", alignItems: "center", gap: spaceScale.sm },
+  designText: { flex: 1 },
   deviation: { minWidth: 88, maxWidth: "42%", alignItems: "flex-end" },
 });

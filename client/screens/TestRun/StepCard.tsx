@@ -34,10 +34,13 @@ const STEP_BODIES: Record<StepInput, ComponentType<StepBodyProps>> = {
 interface StepCardProps {
   step: Step;
   stepIndex: number;
+  /** Whether the route points at this step. */
   isHighlighted: boolean;
+  /** Whether one of its inputs was the last to have the focus, or else the route points at it. */
+  isCurrent: boolean;
 }
 
-export function StepCard({ step, stepIndex, isHighlighted }: StepCardProps) {
+export function StepCard({ step, stepIndex, isHighlighted, isCurrent }: StepCardProps) {
   const confirm = useConfirmation();
   const { isEditable, cameraAccess } = useTestRunItem();
   const editor = useStepResponse(step, stepIndex);
@@ -50,7 +53,7 @@ export function StepCard({ step, stepIndex, isHighlighted }: StepCardProps) {
   const doesBodyShowPhotos = step.input === "photo" && !content.na;
   const isNoteVisible = isNoteOpen || content.note !== "";
   const blocksSubmit = isHighlighted && isStepMissing(step, response);
-  const highlightColor = blocksSubmit ? "danger" : "primary";
+  const currentColor = isCurrent ? "primary" : undefined;
 
   async function handleTakePhoto() {
     Keyboard.dismiss();
@@ -82,7 +85,7 @@ export function StepCard({ step, stepIndex, isHighlighted }: StepCardProps) {
   return (
     <SurfaceCard
       testID={`step-${step.label}`}
-      outlineColor={isHighlighted ? highlightColor : undefined}
+      outlineColor={blocksSubmit ? "danger" : currentColor}
     >
       <StepBody editor={editor} commands={commands} isNoteVisible={isNoteVisible}>
         {editor.actionError !== null && <FieldError message={`Not saved. ${editor.actionError}`} />}

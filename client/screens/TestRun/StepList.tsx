@@ -52,6 +52,7 @@ export function StepList({
   }, []);
   const { fieldRegistry, lastFocusedField } = useFieldNavigation(nodeId, steps, scrollToStep);
   const highlightedIndex = steps.findIndex((step) => step.step_key === highlightedStepKey);
+  const currentIndex = lastFocusedField?.stepIndex ?? highlightedIndex;
 
   const item: TestRunItem = {
     projectId,
@@ -83,7 +84,12 @@ export function StepList({
           renderItem={({ item: step, index }) => (
             // The key stops a recycled cell from carrying one step's input state to another.
             <View key={step.step_key} style={styles.cell}>
-              <StepCard step={step} stepIndex={index} isHighlighted={index === highlightedIndex} />
+              <StepCard
+                step={step}
+                stepIndex={index}
+                isHighlighted={index === highlightedIndex}
+                isCurrent={index === currentIndex}
+              />
             </View>
           )}
           renderScrollComponent={renderScrollView}

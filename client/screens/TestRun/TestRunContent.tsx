@@ -52,7 +52,7 @@ export function TestRunContent({
   }
   return (
     <ScreenLayout header={header} footer={navigationBar}>
-      {!version && <NoTemplateMessage projectId={projectId} node={entry.node} />}
+      {!version && <NoTemplateMessage nodeId={nodeId} />}
       {version && responses.hasFailed && (
         <RetryMessage
           title="Couldn’t open this item"
