@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from typing import Any
 
@@ -28,10 +29,14 @@ from plenum.transactions import commit_successful_request
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 16 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+# Reading a large project allocates tens of thousands of rows. At the default of 700 allocations,
+# the collector rescans them so often that it takes a third of the time.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
     settings = settings or Settings()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = APIFlask(
         "plenum",
         title="Plenum API",

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from io import BytesIO
 
+from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 
 from plenum.reports.columns import list_remarks
@@ -26,6 +27,9 @@ from plenum.reports.pdf.typography import (
 from plenum.reports.pdf.wording import REPORT_TITLES, format_date
 from plenum.reports.snapshot import ReportSnapshot, group_by_version
 from plenum.review.schemas import ReviewCounts
+
+# The default ASCII85 encoding makes every page and photo a quarter larger.
+rl_config.useA85 = 0
 
 # The share of the progress that layout takes; drawing takes the rest.
 LAYOUT_PROGRESS = 0.35
