@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -12,6 +12,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { OverlayScrim } from "./OverlayScrim";
 import { OverlayWindow } from "./OverlayWindow";
+import { SheetScrollView } from "./SheetScrollView";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
 const SLIDE_TIMING = { duration: 220 };
@@ -103,13 +104,7 @@ function SheetPanel({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.bodyContent}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
@@ -143,8 +138,7 @@ const styles = StyleSheet.create({
     padding: spaceScale.xs,
   },
   titles: { flex: 1, paddingVertical: spaceScale.xs },
-  body: { flexGrow: 0, flexShrink: 1 },
-  bodyContent: { padding: spaceScale.lg, paddingTop: spaceScale.sm, gap: spaceScale.md },
+  body: { flexShrink: 1 },
   footer: {
     flexDirection: "row",
     padding: spaceScale.lg,

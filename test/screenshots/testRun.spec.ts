@@ -8,7 +8,11 @@ import {
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
 import { selectOption } from "@test/support/playwright/selectOption";
-import { reportDeficiency, selectStepMenuAction } from "@test/support/playwright/testRunActions";
+import {
+  pressShutter,
+  reportDeficiency,
+  selectStepMenuAction,
+} from "@test/support/playwright/testRunActions";
 import {
   AIRFLOW_STEP,
   type StepOptions,
@@ -119,10 +123,8 @@ test("an outlet, its sheets and its camera", async ({ organisation, technician, 
   await getButton("Save as N/A").click();
 
   await getButton("Take photo for Photo of outlet").click();
-  await getButton("Capture photo").click();
-  await expect(page.getByText("1 of 10 photos")).toBeVisible();
-  await getButton("Capture photo").click();
-  await expect(page.getByText("2 of 10 photos")).toBeVisible();
+  await pressShutter(page);
+  await pressShutter(page);
   await device.captureScreen("test-run-camera");
   await getButton("Done").click();
   await device.captureScreen("test-run-photos");
@@ -228,4 +230,20 @@ test("deficiencies", async ({ organisation, technician, openDevice }) => {
 
   await page.getByRole("button", { name: /^Open SD-2/ }).click();
   await device.captureScreen("test-run-highlighted");
+});
+
+test("a conflict on a step", async ({ organisation, author, technician, openDevice }) => {
+  const { project, outlets } = await seedProject(organisation, technician);
+  const device = await openDevice(technician);
+  const { page } = device;
+  await downloadProject(page, project.name);
+  await device.goOffline();
+  await openProject(page, project.name);
+  await openTreeRow(page, "SD-2");
+  await page.getByRole("textbox", { name: "Airflow" }).fill("490");
+  await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+  await project.saveResponse(author, outlets[0]!, "Airflow", { value_num: 465 });
+  await device.goOnline();
+  await expect(page.getByRole("button", { name: "Resolve" })).toBeVisible();
+  await device.captureScreen("test-run-conflict");
 });

@@ -104,7 +104,7 @@ export function CameraOverlay({ title, photoCount, onCapture, onClose }: CameraO
           <InlineNotice
             tone="danger"
             title="Photo not saved"
-            message="Check your free storage, then try again."
+            message="Try again. If it keeps failing, check your free storage."
           />
         )}
       </View>
