@@ -105,7 +105,8 @@ def compute_item_progress(
         if response is not None and response.deficiency_status == DeficiencyStatus.OPEN:
             open_deficiency_count += 1
 
-    evaluations = evaluate_steps(steps, responses, design_values)
+    # Without a response no reading can pass or fail, and an import adds thousands of such nodes.
+    evaluations = evaluate_steps(steps, responses, design_values) if responses else {}
     verdicts = [evaluation.verdict for evaluation in evaluations.values()]
     passed_count = verdicts.count(ToleranceVerdict.WITHIN) + verdicts.count(
         ToleranceVerdict.AT_LIMIT
