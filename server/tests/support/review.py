@@ -92,3 +92,15 @@ class ReviewedProject:
 
     def list_readings(self, **query):
         return [reading for item in self.get_page(**query)["items"] for reading in item["readings"]]
+
+    def request_report(self, report_format="pdf", **body):
+        """Return the report's state after its task, which runs during the request."""
+        response = self.post("reports", format=report_format, **body)
+        assert response.status_code == 202, response.text
+        return get_json(self.get(f"reports/{response.json['id']}"))
+
+    def download_report(self, report_format, **body):
+        report = self.request_report(report_format, **body)
+        with self.get(f"reports/{report['id']}/file") as response:
+            assert response.status_code == 200, response.text
+            return response.data
