@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum, auto
 
-from plenum.schedule_imports.sheets import Cell
+from plenum.schedule_imports.sheets import FULL_WIDTH_TO_ASCII, Cell
 
 
 class DecimalSeparator(StrEnum):
@@ -48,7 +48,7 @@ def is_blank_text(text: str) -> bool:
 def parse_cell_number(cell: Cell) -> CellNumber | None:
     if cell.number is not None:
         return CellNumber(dict.fromkeys(DIGIT_PATTERNS, cell.number), cell.number_unit)
-    match = NUMBER_WITH_UNIT.fullmatch(cell.text)
+    match = NUMBER_WITH_UNIT.fullmatch(cell.text.translate(FULL_WIDTH_TO_ASCII))
     if match is None:
         return None
     sign = "" if match["sign"] in ("", "+") else "-"

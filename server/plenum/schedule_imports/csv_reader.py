@@ -13,8 +13,8 @@ from plenum.schedule_imports.sheets import (
     create_text_cell,
 )
 
-# What spreadsheet programs write. Among all code pages, a short table is often misjudged.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# With any further code page, a short Western European table is often misjudged: "m³" as "mł".
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251"]
 # The comma is last, so that it loses a tie: it is also a decimal separator.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LENGTH = 20_000

@@ -1,6 +1,6 @@
 """Reads design values, and refuses any whose number or unit is in doubt."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from decimal import Decimal
 from functools import lru_cache
 
@@ -15,7 +15,7 @@ from plenum.schedule_imports.cell_numbers import (
 )
 from plenum.schedule_imports.headings import parse_measure
 from plenum.schedule_imports.mapping import DesignTarget
-from plenum.schedule_imports.sheets import Row, quote_text
+from plenum.schedule_imports.sheets import Cell, Row, quote_text
 from plenum.schedule_imports.tables import Column
 from plenum.schedule_imports.units import get_standard_spelling, get_unit_quantity, is_same_unit
 
@@ -35,6 +35,8 @@ class DesignColumn:
     heading_unit: str
     # Columns such as "airflow_units", which state a unit in each row.
     unit_columns: list[Column]
+    # A schedule repeats few distinct values.
+    readings_by_cell: dict[Cell, tuple[Decimal, str]] = field(default_factory=dict)
 
     def validate_heading(self) -> None:
         self.validate_unit(self.heading_unit, self.column, quote_text(self.column.heading))
@@ -43,17 +45,24 @@ class DesignColumn:
         cell = row.get_cell(self.column.index)
         if is_blank_text(cell.text):
             return None
+        if cell not in self.readings_by_cell:
+            self.readings_by_cell[cell] = self.read_cell(cell, separator)
+        value, cell_unit = self.readings_by_cell[cell]
+        if not cell_unit and not self.heading_unit:
+            self.validate_row_units(row)
+        return value
+
+    def read_cell(self, cell: Cell, separator: DecimalSeparator | None) -> tuple[Decimal, str]:
+        """Return (the value, the unit that the cell states)."""
         subject = quote_text(cell.text)
         number = parse_cell_number(cell)
         if number is None:
             raise CellError(self.column, f"{subject} isn’t a number. Correct it or clear the cell.")
         self.validate_unit(number.unit, self.column, subject)
-        if not number.unit and not self.heading_unit:
-            self.validate_row_units(row)
         value = number.resolve_value(separator)
         if value is None:
             raise CellError(self.column, describe_ambiguity(subject, number))
-        return self.validate_value(value, subject)
+        return self.validate_value(value, subject), number.unit
 
     def validate_unit(self, unit: str, column: Column, subject: str) -> None:
         if unit and not is_same_unit(unit, self.target.unit):

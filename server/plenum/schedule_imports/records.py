@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
+from functools import lru_cache
 
 from natsort import natsort_keygen, ns
 
@@ -19,10 +20,11 @@ from plenum.schedule_imports.headings import parse_measure
 from plenum.schedule_imports.mapping import DesignTarget, list_unit_columns, propose_mapping
 from plenum.schedule_imports.row_kinds import select_item_rows
 from plenum.schedule_imports.schemas import ColumnMapping, ScheduleNotice, ScheduleOptions
-from plenum.schedule_imports.sheets import Row, quote_text
+from plenum.schedule_imports.sheets import MAX_ROW_COUNT, Row, quote_text
 from plenum.schedule_imports.tables import Table
 
-get_natural_key = natsort_keygen(alg=ns.IGNORECASE)
+# Each tag is sorted several times: as a record, and among its siblings.
+get_natural_key = lru_cache(maxsize=MAX_ROW_COUNT)(natsort_keygen(alg=ns.IGNORECASE))
 
 
 @dataclass(frozen=True)

@@ -20,12 +20,12 @@ def select_item_rows(
     tag_prefixes = {
         get_tag_prefix(row.get_cell(mapping.tag_column).text)
         for row in table.rows
-        if len(row.get_texts()) > 1
+        if len(row.texts) > 1
     }
     item_rows, notices = [], []
     for row in table.rows:
         if kind := find_skipped_kind(row, table, mapping, tag_prefixes):
-            text = quote_text(row.get_texts()[0])
+            text = quote_text(row.texts[0])
             notices.append(ScheduleNotice(row_number=row.number, message=f"{kind}: {text}"))
         else:
             item_rows.append(row)
@@ -39,11 +39,11 @@ def get_tag_prefix(text: str) -> str:
 def find_skipped_kind(
     row: Row, table: Table, mapping: ColumnMapping, tag_prefixes: set[str]
 ) -> str | None:
-    if row.get_texts() == table.header.get_texts():
+    if row.texts == table.header.texts:
         return "Repeated header"
     if is_totals_row(row, mapping, is_last=row is table.rows[-1]):
         return "Totals"
-    if len(row.get_texts()) == 1 and tag_prefixes and not has_lone_tag(row, mapping, tag_prefixes):
+    if len(row.texts) == 1 and tag_prefixes and not has_lone_tag(row, mapping, tag_prefixes):
         return "Note or heading"
     return None
 
@@ -58,7 +58,7 @@ def is_totals_row(row: Row, mapping: ColumnMapping, *, is_last: bool) -> bool:
         labels = [tag, parent, row.get_cell(0).text if mapping.name_column != 0 else ""]
         return any(map(TOTAL_LABEL.search, labels))
     is_unlabelled_total = is_last and not name and not parent
-    return is_unlabelled_total or any(map(TOTAL_LABEL.search, row.get_texts()))
+    return is_unlabelled_total or any(map(TOTAL_LABEL.search, row.texts))
 
 
 def has_lone_tag(row: Row, mapping: ColumnMapping, tag_prefixes: set[str]) -> bool:

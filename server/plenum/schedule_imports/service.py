@@ -123,7 +123,7 @@ def plan_import(user: User, project: Project, table: Table, options: ScheduleOpt
 def list_header_candidates(table: Table) -> list[ScheduleHeaderCandidate]:
     return [
         ScheduleHeaderCandidate(
-            row_number=row.number, text=", ".join(row.get_texts())[:HEADER_CANDIDATE_LENGTH]
+            row_number=row.number, text=", ".join(row.texts)[:HEADER_CANDIDATE_LENGTH]
         )
         for row in table.sheet.rows[:HEADER_CANDIDATE_COUNT]
     ]

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cached_property
 from itertools import islice
 
 from plenum.domain.text import sanitise_text
@@ -13,9 +14,11 @@ MAX_UNPACKED_BYTES = 30 * MEBIBYTE
 # Counts rows that are not empty. Twice the node limit leaves room for titles, totals and notes.
 MAX_ROW_COUNT = 10_000
 # Columns past this one are not read.
-MAX_COLUMN_COUNT = 200
+MAX_COLUMN_COUNT = 100
 
 MAX_QUOTED_LENGTH = 60
+# East Asian keyboards type full-width digits and brackets. NFKC would also turn "10²" into "102".
+FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
 ZERO_WIDTH_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u00ad\ufeff"))
 
 
@@ -36,7 +39,7 @@ class Cell:
 EMPTY_CELL = Cell("")
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Row:
     # Starts at 1, as in a spreadsheet.
     number: int
@@ -45,7 +48,9 @@ class Row:
     def get_cell(self, column: int | None) -> Cell:
         return EMPTY_CELL if column is None or column >= len(self.cells) else self.cells[column]
 
-    def get_texts(self) -> list[str]:
+    @cached_property
+    def texts(self) -> list[str]:
+        """The text of each cell that is not empty."""
         return [cell.text for cell in self.cells if cell.text]
 
 
@@ -66,7 +71,7 @@ def create_text_cell(text: str) -> Cell:
 
 def collect_rows(rows: Iterable[Row]) -> list[Row]:
     """Drop empty rows, and stop reading as soon as MAX_ROW_COUNT is exceeded."""
-    filled_rows = list(islice((row for row in rows if row.get_texts()), MAX_ROW_COUNT + 1))
+    filled_rows = list(islice((row for row in rows if row.texts), MAX_ROW_COUNT + 1))
     if len(filled_rows) > MAX_ROW_COUNT:
         raise ScheduleFileError(
             f"A schedule can have up to {MAX_ROW_COUNT:,} rows. Split it into smaller files."

@@ -80,7 +80,7 @@ def detect_sheet(workbook: XlsxWorkbook) -> Sheet:
     longest_sheet = Sheet("", [])
     for name in workbook.worksheets:
         sheet = workbook.read_sheet(name)
-        headings = detect_header(sheet).get_texts() if len(sheet.rows) > 1 else []
+        headings = detect_header(sheet).texts if len(sheet.rows) > 1 else []
         if any(map(is_role_heading, headings)) and any(map(get_heading_unit, headings)):
             return sheet
         if len(sheet.rows) > len(longest_sheet.rows):
@@ -105,7 +105,7 @@ def detect_header(sheet: Sheet) -> Row:
 
 def score_header(row: Row) -> int:
     # Title blocks label their fields with a colon, as in "Location:".
-    texts = {text[:MAX_NAME_LENGTH] for text in row.get_texts() if not text.endswith(":")}
+    texts = {text[:MAX_NAME_LENGTH] for text in row.texts if not text.endswith(":")}
     headings = [text for text in texts if text[0].isalpha()]
     return len(headings) + ROLE_HEADING_WEIGHT * sum(map(is_role_heading, headings))
 
@@ -115,7 +115,7 @@ def is_subheader(row: Row, header: Row) -> bool:
     role_columns = (index for index, cell in enumerate(header.cells) if is_role_heading(cell.text))
     if row.get_cell(next(role_columns, 0)).text:
         return False
-    texts = [split_heading_unit(text[:MAX_NAME_LENGTH])[0] for text in row.get_texts()]
+    texts = [split_heading_unit(text[:MAX_NAME_LENGTH])[0] for text in row.texts]
     return not any(character.isdigit() for text in texts for character in text)
 
 

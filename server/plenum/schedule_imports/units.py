@@ -5,6 +5,7 @@ import unicodedata
 from functools import lru_cache
 
 from plenum.domain.units import UNIT_CATALOGUE, Quantity
+from plenum.schedule_imports.sheets import FULL_WIDTH_TO_ASCII
 
 ALTERNATIVE_SPELLINGS = {
     "CFM": ["ft3/min", "cu ft/min", "cf/min"],
@@ -88,6 +89,7 @@ def is_same_unit(left: str, right: str) -> bool:
 
 def split_heading_unit(heading: str) -> tuple[str, str]:
     """Return (the heading without its unit, the unit or ""): "Max (cfm)" is ("Max", "CFM")."""
+    heading = heading.translate(FULL_WIDTH_TO_ASCII)
     for match in BRACKETED_TEXT.finditer(heading):
         if is_known_unit(match[1]):
             return heading.replace(match[0], " ").strip(), get_standard_spelling(match[1])

@@ -47,6 +47,11 @@ EQUIVALENT_FILES = {
     "units_in_cells": encode_lines(
         "Tag,AHU,Room,Max,Water flow", "VAV-1,AHU-1,Café,1250 cfm,2.5GPM", ROWS[1]
     ),
+    "full_width_characters": encode_lines(
+        "Tag,AHU,Room,Max\uff08CFM\uff09,\uff08GPM\uff09",
+        "VAV-1,AHU-1,Café,\uff11\uff12\uff15\uff10,\uff12\uff0e\uff15",
+        ROWS[1],
+    ),
     "units_row": encode_lines("Tag,AHU,Room,Max,Water flow", ",,,ft³/min,gal/min", *ROWS),
     "two_row_header": encode_lines("Tag,AHU,Room,Airflow,Coil", ",,,Max,GPM", *ROWS),
     "not_applicable": encode_lines(HEADER, ROWS[0], ROWS[1] + "N/A"),
@@ -74,6 +79,15 @@ def test_file_form_gives_the_same_records_as_a_clean_file(form):
     schedule = read_vav_schedule(EQUIVALENT_FILES[form])
 
     assert (list_records(schedule), schedule.problems) == (EXPECTED_RECORDS, [])
+
+
+@pytest.mark.parametrize(
+    ("name", "encoding"), [("Büro 12 m³", "cp1252"), ("Переговорная", "cp1251")]
+)
+def test_name_survives_a_windows_encoding(name, encoding):
+    content = encode_lines(HEADER, f"VAV-1,AHU-1,{name},400,", encoding=encoding)
+
+    assert read_vav_schedule(content).records[0].name == name
 
 
 def test_skipped_row_is_listed_with_its_reason():
