@@ -10,10 +10,10 @@ import {
   SelectField,
 } from "@/components";
 import { spaceScale } from "@/constants";
+import { getNodeTitle } from "@/domain/nodeNames";
 import type { AppScreenProps } from "@/navigation/routes";
 import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
 import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
-import { getShortLabel } from "@/store/summarySheet/sheetTabs";
 
 import { BALANCE_TITLE, BalanceView } from "./BalanceView";
 import { useSheetTabs } from "./useSheetTabs";
@@ -56,7 +56,7 @@ function BalanceContent({ route, navigation }: BalanceScreenProps) {
 
   const branchOptions = branches.map(({ parentId: value, rows }) => {
     const parent = tree.entriesById.get(value)?.node;
-    return { value, label: `${parent ? getShortLabel(parent) : ""} · ${rows.length} outlets` };
+    return { value, label: `${parent ? getNodeTitle(parent) : ""} · ${rows.length} outlets` };
   });
   const selectors = (branches.length > 1 || steps.length > 1) && (
     <>

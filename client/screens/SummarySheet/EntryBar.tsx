@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { useLayoutEffect, useRef, useState } from "react";
+import { StyleSheet, View, type TextInput, type TextInputProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -39,6 +39,11 @@ export function EntryBar(props: EntryBarProps) {
   const isSingleLine = useIsLandscapePhone();
   const inputRef = useRef<TextInput>(null);
   const entry = useCellEntry(column, row);
+  // Typing replaces the value. selectTextOnFocus is asynchronous, and could select the first digit.
+  const [selection, setSelection] = useState<TextInputProps["selection"]>({
+    start: 0,
+    end: entry.text.length,
+  });
   const hasError = entry.errorMessage !== null;
 
   useLayoutEffect(() => {
@@ -48,6 +53,16 @@ export function EntryBar(props: EntryBarProps) {
   function handleFocus() {
     entry.handleFocus();
     onFocus();
+  }
+
+  function handleChangeText(text: string) {
+    setSelection(undefined);
+    entry.handleChangeText(text);
+  }
+
+  function handleToggleSign() {
+    setSelection(undefined);
+    entry.toggleSign();
   }
 
   // While the text is not saved the editor stays on the cell, so the error cannot go unseen.
@@ -95,10 +110,11 @@ export function EntryBar(props: EntryBarProps) {
               accessibilityLabel={`${row.label}, ${describeColumn(column)}`}
               value={entry.text}
               inputMode="decimal"
-              selectTextOnFocus
+              selection={selection}
               submitBehavior="submit"
               disableFullscreenUI
-              onChangeText={entry.handleChangeText}
+              onChangeText={handleChangeText}
+              onPressIn={() => setSelection(undefined)}
               onFocus={handleFocus}
               onBlur={entry.handleBlur}
               onSubmitEditing={() => handleMove(1)}
@@ -108,7 +124,7 @@ export function EntryBar(props: EntryBarProps) {
               {column.step.unit}
             </AppText>
           </View>
-          {isNegativeAllowed(column.step) && <SignKey onPress={entry.toggleSign} />}
+          {isNegativeAllowed(column.step) && <SignKey onPress={handleToggleSign} />}
           <IconButton
             icon="chevron-up"
             accessibilityLabel="Previous row"

@@ -10,6 +10,7 @@ import type { Selection } from "./selection";
 export interface GridEvents {
   onRowPress(nodeId: string): void;
   onCellPress(column: ValueColumn, rowIndex: number): void;
+  onCellLongPress(column: ValueColumn, rowIndex: number): void;
   onColumnPress(column: ValueColumn): void;
 }
 

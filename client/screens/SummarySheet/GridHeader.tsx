@@ -1,7 +1,7 @@
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 
-import { AppText, RowPressable, useThemeTokens } from "@/components";
+import { AppIcon, AppText, RowPressable, useThemeTokens } from "@/components";
 import { spaceScale } from "@/constants";
 import { isColumnEditable } from "@/store/summarySheet/cells";
 
@@ -9,6 +9,7 @@ import { useGridContext } from "./GridContext";
 import {
   describeColumn,
   getColumnLabel,
+  getGroupTitle,
   isValueColumn,
   type ColumnGroup,
   type GridColumn,
@@ -41,14 +42,34 @@ export function GridHeader() {
   );
 }
 
+/** Shows, until the last column is in view, that the grid continues to the right. */
+export function OverflowHint({ viewportWidth }: { viewportWidth: number }) {
+  const { colors } = useThemeTokens();
+  const { layout, animatedOffsetX } = useGridContext();
+  const maxOffsetX = layout.contentWidth - viewportWidth;
+  if (maxOffsetX < 1) return null;
+  const opacity = animatedOffsetX.interpolate({
+    inputRange: [maxOffsetX - spaceScale.xl, maxOffsetX],
+    outputRange: [1, 0],
+    extrapolate: "clamp",
+  });
+  const height = layout.headerHeight / 2;
+  return (
+    <Animated.View
+      style={[styles.overflowHint, { height, opacity, backgroundColor: colors.mutedFill }]}
+    >
+      <AppIcon name="chevrons-right" size={18} color="info" />
+    </Animated.View>
+  );
+}
+
 function GroupTitle({ group: { step, left, width } }: { group: ColumnGroup }) {
   const { colors } = useThemeTokens();
   return (
     <View style={[styles.groupTitle, { left, width, borderBottomColor: colors.divider }]}>
-      <AppText variant="secondaryStrong" numberOfLines={1} style={styles.stepLabel}>
-        {step.label}
+      <AppText variant="secondaryStrong" align="center" numberOfLines={1} ellipsizeMode="middle">
+        {getGroupTitle(step)}
       </AppText>
-      {step.unit ? <AppText variant="secondaryStrong">, {step.unit}</AppText> : null}
     </View>
   );
 }
@@ -81,13 +102,17 @@ const styles = StyleSheet.create({
   groupTitle: {
     position: "absolute",
     height: "52%",
-    flexDirection: "row",
-    alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: spaceScale.sm,
     borderBottomWidth: 1,
     pointerEvents: "none",
   },
-  stepLabel: { flexShrink: 1 },
+  overflowHint: {
+    position: "absolute",
+    right: 0,
+    justifyContent: "center",
+    paddingHorizontal: spaceScale.xs,
+    pointerEvents: "none",
+  },
   columnTitle: { justifyContent: "flex-end", paddingBottom: 6 },
 });

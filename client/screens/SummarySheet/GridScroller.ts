@@ -5,6 +5,9 @@ import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import type { GridColumn, GridLayout } from "./gridLayout";
 
+/** Keeps the selection handle, which overhangs its column, in view. */
+const HANDLE_MARGIN = 16;
+
 /** The offset nearest to `offset` at which the span from start to end is inside the viewport. */
 function getRevealingOffset(offset: number, viewportSize: number, start: number, end: number) {
   return Math.max(Math.min(Math.max(offset, end - viewportSize), start), 0);
@@ -57,8 +60,12 @@ export class GridScroller {
 
   revealColumn(column: GridColumn, layout: GridLayout, viewportWidth: number): void {
     const left = column.left - layout.frozenWidth;
+    const right = Math.min(
+      left + column.width + HANDLE_MARGIN,
+      layout.contentWidth - layout.frozenWidth,
+    );
     const scrollingWidth = viewportWidth - layout.frozenWidth;
-    const x = getRevealingOffset(this.offsetX, scrollingWidth, left, left + column.width);
+    const x = getRevealingOffset(this.offsetX, scrollingWidth, left, right);
     if (x !== this.offsetX) this.scrollView?.scrollTo({ x, animated: true });
   }
 }

@@ -27,7 +27,16 @@ export function GridTotals() {
   const { colors } = useThemeTokens();
   const { layout, mountedGroups } = useGridContext();
   return (
-    <View style={{ height: layout.rowHeight * HEIGHT_IN_ROWS, backgroundColor: colors.mutedFill }}>
+    <View
+      style={[
+        styles.totals,
+        {
+          height: layout.rowHeight * HEIGHT_IN_ROWS,
+          backgroundColor: colors.mutedFill,
+          borderTopColor: colors.inputBorder,
+        },
+      ]}
+    >
       <FrozenCell fill="mutedFill">
         <View style={[frozenContentStyle, styles.sumRow]}>
           <AppText variant="bodyStrong">Sum</AppText>
@@ -97,6 +106,7 @@ function ColumnTotalsCell({ column, totals }: { column: GridColumn; totals: Step
 }
 
 const styles = StyleSheet.create({
+  totals: { borderTopWidth: 1 },
   total: { alignSelf: "stretch", alignItems: "flex-end", justifyContent: "center" },
   sumRow: { flex: 3, justifyContent: "flex-start", paddingTop: 7 },
   averageRow: { flex: 2.2 },

@@ -18,7 +18,7 @@ import type { SheetPermissions } from "@/store/summarySheet/cells";
 import type { SheetRow, SheetTab } from "@/store/summarySheet/sheetTabs";
 
 import { GridContext, type GridEvents } from "./GridContext";
-import { GridHeader } from "./GridHeader";
+import { GridHeader, OverflowHint } from "./GridHeader";
 import { computeGridLayout, findColumn, getMountedGroupRange } from "./gridLayout";
 import { GridRow } from "./GridRow";
 import { GridScroller } from "./GridScroller";
@@ -140,6 +140,7 @@ export function SheetGrid(props: SheetGridProps) {
               {props.showsTotals && <GridTotals />}
             </View>
           </Animated.ScrollView>
+          <OverflowHint viewportWidth={width} />
         </View>
       </GestureDetector>
     </GridContext>

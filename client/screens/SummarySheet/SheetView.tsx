@@ -134,7 +134,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
               <SheetGrid
                 key={templateId}
                 tab={tab}
-                width={hasSidePanel ? safeWidth - SIDE_PANEL_WIDTH : safeWidth}
+                width={showsSidePanel ? safeWidth - SIDE_PANEL_WIDTH : safeWidth}
                 permissions={sheet.permissions}
                 sheetSelection={sheet.sheetSelection}
                 previewValuesByRowIndex={sheet.previewValuesByRowIndex}
@@ -150,10 +150,10 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
             />
           )}
         </View>
-        {hasSidePanel && (
+        {showsSidePanel && (
           <SidePanel>
             {!sheet.fillRequest && tabSelector}
-            {!editor && panel}
+            {panel}
           </SidePanel>
         )}
       </View>

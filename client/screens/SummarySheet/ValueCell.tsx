@@ -13,6 +13,7 @@ import { useGridContext } from "./GridContext";
 import { describeColumn, type GridValueColumn } from "./gridLayout";
 import { BLANK_TEXT, CellText, getCellStyle } from "./GridParts";
 import { isSameColumn, type Selection } from "./selection";
+import { CELL_LONG_PRESS_MS } from "./useRangeGestures";
 
 const OUTLINE_WIDTH = 2;
 
@@ -32,7 +33,8 @@ interface ValueCellProps {
 export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
   const { colors } = useThemeTokens();
   const locale = useNumberLocale();
-  const { permissions, selection, previewValuesByRowIndex, onCellPress } = useGridContext();
+  const { permissions, selection, previewValuesByRowIndex, onCellPress, onCellLongPress } =
+    useGridContext();
   const cell = useAppSelector((state) => selectCell(state, column, row.nodeId), shallowEqual);
 
   const isResult = column.step.input === "calculated" && column.field === "measured";
@@ -75,6 +77,8 @@ export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
     <RowPressable
       accessibilityLabel={label}
       onPress={() => onCellPress(column, rowIndex)}
+      onLongPress={() => onCellLongPress(column, rowIndex)}
+      delayLongPress={CELL_LONG_PRESS_MS}
       style={style}
     >
       {content}

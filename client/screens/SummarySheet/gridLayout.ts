@@ -41,8 +41,8 @@ const FROZEN_WIDTHS = { narrow: 100, wide: 160 };
 const COLUMN_WIDTHS = { design: 76, initial: 76, measured: 92, comparison: 88 };
 /** Fits the four columns of a step with an initial reading on a 390 pt phone. */
 const COMPACT_COLUMN_WIDTHS = { design: 66, initial: 66, measured: 74, comparison: 84 };
-/** Leaves room for the label of a step with one column. */
-const MIN_GROUP_WIDTH = 136;
+/** A step without a design value has few columns, so its title decides its width. */
+const TITLE_WIDTH = { perCharacter: 7, padding: 24, max: 240 };
 const HEADER_HEIGHT = 58;
 
 export function isValueColumn(column: GridColumn): column is GridValueColumn {
@@ -63,6 +63,11 @@ export function getColumnLabel({ step, field }: Pick<GridColumn, "step" | "field
   }
 }
 
+/** "Airflow, CFM" */
+export function getGroupTitle({ label, unit }: Step): string {
+  return unit ? `${label}, ${unit}` : label;
+}
+
 /** "Airflow measured" */
 export function describeColumn(column: Pick<GridColumn, "step" | "field">): string {
   return `${column.step.label} ${getColumnLabel(column).toLowerCase()}`;
@@ -75,7 +80,9 @@ function getBaseColumns(step: Step): { field: ColumnField; width: number }[] {
   const fields: ColumnField[] =
     step.design_source === "none" ? readingFields : ["design", ...readingFields, "comparison"];
   const widths = step.records_initial ? COMPACT_COLUMN_WIDTHS : COLUMN_WIDTHS;
-  const minWidth = step.design_source === "none" ? MIN_GROUP_WIDTH / fields.length : 0;
+  const { perCharacter, padding, max } = TITLE_WIDTH;
+  const titleWidth = Math.min(getGroupTitle(step).length * perCharacter + padding, max);
+  const minWidth = step.design_source === "none" ? titleWidth / fields.length : 0;
   return fields.map((field) => ({ field, width: Math.max(widths[field], minWidth) }));
 }
 

@@ -10,7 +10,10 @@ import type { GridScroller } from "./GridScroller";
 import { RangeDrag } from "./RangeDrag";
 import type { SheetSelection } from "./useSheetSelection";
 
-const LONG_PRESS_DURATION_MS = 350;
+/** A cell's own long press starts the range, and keeps the release from counting as a tap. */
+export const CELL_LONG_PRESS_MS = 300;
+/** Later than that, because activating the drag cancels the cell's press. */
+const DRAG_ACTIVATION_MS = CELL_LONG_PRESS_MS + 50;
 
 interface RangeGestures {
   /** For the whole grid: holding a cell and dragging selects a range. */
@@ -43,7 +46,7 @@ export function useRangeGestures(
   }
 
   const longPressGesture = createDragGesture()
-    .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .activateAfterLongPress(DRAG_ACTIVATION_MS)
     .onStart((event) => {
       const viewportY = event.y - headerHeight;
       const contentX = event.x + scroller.offsetX;
@@ -52,7 +55,6 @@ export function useRangeGestures(
       const isOnRows = viewportY >= 0 && viewportY < scroller.viewportHeight;
       if (!isOnRows || event.x < frozenWidth || rowIndex >= rowCount) return;
       if (!column || !isValueColumn(column) || !isColumnEditable(column, permissions)) return;
-      selectRange(column, rowIndex, rowIndex);
       beginDrag(column, rowIndex, viewportY, event.absoluteY);
     });
 

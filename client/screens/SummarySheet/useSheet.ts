@@ -55,6 +55,7 @@ export function useSheet(projectId: string, tab: SheetTab) {
       clearSelection();
       navigation.navigate("TestRun", { projectId, nodeId });
     },
+    onCellLongPress: (column, rowIndex) => selectRange(column, rowIndex, rowIndex),
     onColumnPress: (column) => selectToLastRow(column, 0),
     onCellPress(column, rowIndex) {
       const row = tab.rows[rowIndex];

@@ -1,5 +1,6 @@
 import { isNumericStep } from "@/domain/calculations";
-import type { EquipmentNode, Step, TemplateVersion } from "@/domain/entities";
+import type { Step, TemplateVersion } from "@/domain/entities";
+import { getNodeDescription, getNodeTitle } from "@/domain/nodeNames";
 import { getDescendants, getParent, type EquipmentTree } from "@/domain/tree";
 import type { TemplateVersionsByTemplateId } from "@/lib/database";
 
@@ -20,10 +21,6 @@ export interface SheetTab {
   nodeIds: string[];
 }
 
-export function getShortLabel(node: EquipmentNode): string {
-  return node.tag || node.name;
-}
-
 /** One tab for each template below rootId. Tabs with readings come first, largest first. */
 export function buildSheetTabs(
   tree: EquipmentTree,
@@ -40,9 +37,9 @@ export function buildSheetTabs(
       tab = { version, numericSteps: version.steps.filter(isNumericStep), rows: [], nodeIds: [] };
       tabsByVersionId.set(version.id, tab);
     }
-    const label = getShortLabel(node);
+    const label = getNodeTitle(node);
     const parent = node.parent_id === rootId ? undefined : getParent(tree, entry);
-    const detail = parent ? getShortLabel(parent.node) : label === node.name ? "" : node.name;
+    const detail = parent ? getNodeTitle(parent.node) : getNodeDescription(node);
     tab.rows.push({ nodeId: node.id, parentId: node.parent_id, label, detail });
     tab.nodeIds.push(node.id);
   }
