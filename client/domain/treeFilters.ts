@@ -1,4 +1,5 @@
 import type { EquipmentNode, ItemProgress } from "./entities";
+import { createSearchMatcher } from "./search";
 import { getParent, isItem, type EquipmentTree, type TreeEntry } from "./tree";
 import type { ProgressByNodeId } from "./treeRollups";
 
@@ -28,12 +29,6 @@ function matchesStatus(
   return !filters.outOfToleranceOnly || (isItem(node) && Boolean(progress?.flaggedCount));
 }
 
-function matchesWords(node: EquipmentNode, words: readonly string[]): boolean {
-  if (words.length === 0) return true;
-  const searchableText = `${node.name} ${node.tag}`.toLowerCase();
-  return words.every((word) => searchableText.includes(word));
-}
-
 /** The entries that match every filter, with their ancestors, in display order. */
 export function filterTree(
   tree: EquipmentTree,
@@ -41,11 +36,12 @@ export function filterTree(
   filters: TreeFilters,
 ): readonly TreeEntry[] {
   if (!hasActiveFilter(filters)) return tree.entries;
-  const words = filters.searchText.toLowerCase().split(/\s+/).filter(Boolean);
+  const matchesSearch = createSearchMatcher(filters.searchText);
   const isKept = new Uint8Array(tree.entries.length);
   for (const entry of tree.entries) {
     const { node } = entry;
-    if (!matchesStatus(node, progress[node.id], filters) || !matchesWords(node, words)) continue;
+    if (!matchesStatus(node, progress[node.id], filters)) continue;
+    if (!matchesSearch(`${node.name} ${node.tag}`)) continue;
     let current: TreeEntry | undefined = entry;
     while (current && !isKept[current.index]) {
       isKept[current.index] = 1;

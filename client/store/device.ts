@@ -52,3 +52,7 @@ export function getNumberLocale(): AppThunk<NumberLocale> {
 export function getAppVersion(): AppThunk<string> {
   return (_dispatch, _getState, { adapters }) => adapters.appVersion;
 }
+
+export function createUuid(): AppThunk<string> {
+  return (_dispatch, _getState, { adapters }) => adapters.createUuid();
+}

@@ -47,9 +47,17 @@ async function inviteMember({ state, request, user }: AuthenticatedRequest) {
   return createJsonResponse({ ...member, active: true }, 201);
 }
 
+function listMembers({ state, user }: AuthenticatedRequest) {
+  const members = [...state.usersById.values()]
+    .filter((member) => member.org_id === user.org_id)
+    .map(({ id, email, display_name, role }) => ({ id, email, display_name, role, active: true }));
+  return { members };
+}
+
 export const ACCOUNT_ROUTES: FakeRoutes = {
   "POST /auth/request": { access: "public", handle: requestSignInCode },
   "POST /auth/verify": { access: "public", handle: verifySignInCode },
   "POST /auth/sign-out": { access: "user", handle: endSession },
+  "GET /team": { access: "author", handle: listMembers },
   "POST /team": { access: "author", handle: inviteMember },
 };

@@ -64,6 +64,17 @@ async function createProject({ state, request, user }: AuthenticatedRequest) {
   return createJsonResponse(summariseProject(user, project), 201);
 }
 
+async function updateProject({ state, request, user, pathIds }: AuthenticatedRequest) {
+  const project = state.getReadableProject(user, pathIds[0]!);
+  Object.assign(project.summary, await request.json());
+  advanceTimestamp(project);
+  return summariseProject(user, project);
+}
+
+function listAssignees({ state, user, pathIds }: AuthenticatedRequest) {
+  return { user_ids: [...state.getReadableProject(user, pathIds[0]!).assigneeIds] };
+}
+
 async function replaceAssignees({ state, request, user, pathIds }: AuthenticatedRequest) {
   const project = state.getReadableProject(user, pathIds[0]!);
   project.assigneeIds = new Set((await request.json()).user_ids);
@@ -80,5 +91,7 @@ export const AUTHOR_ROUTES: FakeRoutes = {
   "POST /templates/:id/versions": { access: "author", handle: saveTemplateVersion },
   "POST /templates/:id/project-updates": { access: "author", handle: updateProjectVersions },
   "POST /projects": { access: "author", handle: createProject },
+  "PATCH /projects/:id": { access: "author", handle: updateProject },
+  "GET /projects/:id/assignments": { access: "author", handle: listAssignees },
   "PUT /projects/:id/assignments": { access: "author", handle: replaceAssignees },
 };

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -17,7 +18,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useAppStore
 import { useLeaveConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
-import { selectIsOnline } from "@/store/device";
+import { createUuid, selectIsOnline } from "@/store/device";
 import { useCreateProjectMutation, useUpdateProjectMutation } from "@/store/projects/projectsApi";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { startDownload } from "@/store/sync/syncThunks";
@@ -31,6 +32,8 @@ export function ProjectFormScreen({ navigation, route }: AppScreenProps<"Project
   const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
   const project = useAppSelector((state) => selectProject(state, projectId ?? null));
+  // Every attempt sends the same id, so a retry after a lost reply creates no second project.
+  const [newProjectId] = useState(() => dispatch(createUuid()));
   const [createProject, creation] = useCreateProjectMutation();
   const [updateProject, update] = useUpdateProjectMutation();
   const form = useForm({
@@ -46,7 +49,7 @@ export function ProjectFormScreen({ navigation, route }: AppScreenProps<"Project
   const error = creation.error ?? update.error;
 
   async function saveNewProject(values: ProjectFormValues) {
-    const { data: created } = await createProject(values);
+    const { data: created } = await createProject({ id: newProjectId, ...values });
     if (!created) return;
     allowLeaving();
     await dispatch(startDownload(created.id));

@@ -16,8 +16,9 @@ blueprint = APIBlueprint("projects", __name__)
 @blueprint.output(ProjectSummary, status_code=201)
 def create_project(json_data: NewProject) -> ProjectSummary:
     """Create a draft project."""
-    project = service.create_project(get_current_user(), json_data)
-    return ProjectSummary.from_project(project, is_assigned=False)
+    author = get_current_user()
+    project = service.create_project(author, json_data)
+    return ProjectSummary.from_project(project, is_assigned=is_assigned(author, project))
 
 
 @blueprint.patch("/projects/<uuid:project_id>")

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 from typing import Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -41,6 +41,9 @@ class ProjectSummary(Schema):
 
 
 class NewProject(Schema):
+    """A repeated id updates that project, so a retry after a lost reply creates no duplicate."""
+
+    id: UUID = Field(default_factory=uuid4)
     name: NameText
     site: OptionalNameText
     work_type: WorkType

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from plenum.domain.project_status import StatusEvent
 from plenum.errors import ApiError, ErrorCode
@@ -14,11 +15,13 @@ from plenum.projects.timestamps import allocate_timestamps
 
 
 def create_project(author: User, details: NewProject) -> Project:
-    project = Project(org_id=author.org_id, created_by=author.id, **details.model_dump())
-    db.session.add(project)
-    db.session.flush()
-    notify_project_changed(project.id)
-    return project
+    db.session.execute(
+        insert(Project)
+        .values(org_id=author.org_id, created_by=author.id, **details.model_dump())
+        .on_conflict_do_nothing(index_elements=[Project.id])
+    )
+    # If the id existed, this checks its organisation and applies the details of the retry.
+    return update_project(author, details.id, ProjectPatch.model_validate(details))
 
 
 def update_project(author: User, project_id: UUID, patch: ProjectPatch) -> Project:

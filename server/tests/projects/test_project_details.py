@@ -20,6 +20,22 @@ def test_create_refuses_an_invalid_field(author, fields):
     assert response.json["error"]["details"]["json"].keys() == fields.keys()
 
 
+def test_create_with_a_repeated_id_updates_that_project(author):
+    project = create_project(author)
+
+    response = create_client(author).post("/projects", json=DETAILS | {"id": str(project.id)})
+
+    assert (response.json["id"], project.name) == (str(project.id), "Eastside Clinic")
+
+
+def test_create_with_the_id_of_another_organisations_project_changes_nothing(author):
+    project = create_project(create_user(create_organisation(), role="author"), name="Theirs")
+
+    response = create_client(author).post("/projects", json=DETAILS | {"id": str(project.id)})
+
+    assert (response.status_code, project.name) == (404, "Theirs")
+
+
 def test_assigned_technician_cannot_edit_a_project(author, technician):
     project = create_project(author, assignees=[technician])
 
