@@ -1,4 +1,4 @@
-"""Reads report files. End-to-end tests run it as a script, which prints a file's content as JSON."""
+"""Reads report files. Run as a script, for end-to-end tests, it prints a file as JSON."""
 
 import json
 import sys
