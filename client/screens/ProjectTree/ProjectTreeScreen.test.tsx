@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { syncNow } from "@/store/sync/syncThunks";
 import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton } from "@test/support/renderSheet";
+import { pressButton } from "@test/support/screenActions";
 
 async function renderTree(prepare) {
   const app = await renderOutletProject("technician", prepare);

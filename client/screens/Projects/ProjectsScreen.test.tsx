@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { syncNow } from "@/store/sync/syncThunks";
 import { createOutletScenario } from "@test/support/outletScenario";
 import { renderApp } from "@test/support/renderApp";
-import { pressButton } from "@test/support/renderSheet";
+import { pressButton } from "@test/support/screenActions";
 import { selectOption } from "@test/support/selectOption";
 
 async function renderProjects(scenario) {
