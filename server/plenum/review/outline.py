@@ -33,8 +33,7 @@ class OutlineNode(NamedTuple):
 
     @property
     def label(self) -> str:
-        """A system is known by its name, and anything else by its tag on the drawings."""
-        return self.name if self.kind == NodeKind.SYSTEM else self.tag or self.name
+        return self.tag or self.name
 
     @property
     def description(self) -> str:
@@ -42,7 +41,7 @@ class OutlineNode(NamedTuple):
 
     @property
     def title(self) -> str:
-        return f"{self.label} · {self.description}" if self.description else self.label
+        return self.name if self.name.startswith(self.tag) else f"{self.tag} · {self.name}"
 
 
 class MarkCounts(NamedTuple):

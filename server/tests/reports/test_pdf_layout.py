@@ -2,8 +2,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from plenum.reports.pdf.blocks import Block, build_table
-from plenum.reports.pdf.pagination import CONTENT_HEIGHT, Section, paginate_section, sum_heights
+from plenum.reports.pdf.blocks import Block, build_table, sum_heights
+from plenum.reports.pdf.pagination import CONTENT_HEIGHT, Section, paginate_section
 from plenum.reports.pdf.styles import CELL
 from plenum.reports.pdf.typography import measure_line, normalise_text, truncate_text, wrap_text
 
@@ -60,3 +60,11 @@ def test_heading_moves_to_the_page_of_the_block_that_follows_it():
     pages = paginate_section(Section("", [Block(height=CONTENT_HEIGHT - 25), heading, row]))
 
     assert pages[1].blocks == [heading, row]
+
+
+def test_short_table_moves_to_the_next_page_whole():
+    table = build_table(None, [], [Block(height=20) for _ in range(10)])
+
+    pages = paginate_section(Section("", [Block(height=CONTENT_HEIGHT - 150), *table]))
+
+    assert pages[1].blocks == table

@@ -25,12 +25,12 @@ def test_items_are_in_tree_order(reviewed):
 
 def test_group_title_lists_the_systems_above_the_item(reviewed):
     level = reviewed.add_node(name="Level 2")
-    system = reviewed.add_node(level, kind="system", name="AHU-1 supply air")
+    system = reviewed.add_node(level, kind="system", name="Supply air", tag="AHU-1")
     reviewed.add_item("SD-1", system)
 
     [item] = reviewed.get_page()["items"]
 
-    assert item["group"] == {"node_id": str(system.id), "title": "Level 2 / AHU-1 supply air"}
+    assert item["group"] == {"node_id": str(system.id), "title": "Level 2 / AHU-1 · Supply air"}
 
 
 def test_item_outside_any_system_has_no_group(reviewed):

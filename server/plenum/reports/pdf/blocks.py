@@ -6,6 +6,7 @@ Paragraph parses its text as markup.
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from itertools import accumulate
 from typing import NamedTuple
 
 from plenum.reports.pdf import styles
@@ -16,6 +17,9 @@ from plenum.reports.pdf.typography import LINE_HEIGHT_RATIO, TextStyle, wrap_tex
 # A taller row is split into several blocks, so that it can continue on the next page.
 MAX_BLOCK_LINE_COUNT = 12
 ROW_PADDING = 2.8
+# A table is never split if its body is this short, and never within this much of its start.
+MAX_UNSPLIT_BODY_HEIGHT = 250
+MIN_FIRST_PART_HEIGHT = 90
 
 
 @dataclass(kw_only=True, slots=True)
@@ -29,6 +33,10 @@ class Block:
 
     def draw(self, painter: PagePainter, top: float) -> None:
         pass
+
+
+def sum_heights(blocks: list[Block]) -> float:
+    return sum(block.height for block in blocks)
 
 
 class Cell(NamedTuple):
@@ -160,6 +168,9 @@ def build_table(title: str | None, header: list[Block], body: list[Block]) -> li
     continuation_header = continued_title + header
     for block in body:
         block.continuation_header = [*continuation_header, *block.continuation_header]
+    is_short = sum_heights(body) <= MAX_UNSPLIT_BODY_HEIGHT
+    for block, bottom in zip(body[:-1], accumulate(block.height for block in body), strict=False):
+        block.keeps_with_next |= is_short or bottom < MIN_FIRST_PART_HEIGHT
     return [*(build_subheading(title) if title else []), *header, *body]
 
 

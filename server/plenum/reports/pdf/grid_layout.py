@@ -19,8 +19,11 @@ from plenum.reports.snapshot import ReportItem
 
 # The extra point keeps rounding from wrapping text that was measured to fit.
 CELL_MARGIN = 2 * styles.CELL_PADDING + 1
-MIN_LABEL_WIDTH, MAX_LABEL_WIDTH = 62, 120
-MIN_TEXT_WIDTH, MAX_TEXT_WIDTH = 40, 110
+MIN_LABEL_WIDTH, MAX_LABEL_WIDTH = 60, 120
+MIN_DESCRIPTION_WIDTH = 40
+# A longer description gets what the steps leave, so that it never causes a further band.
+RESERVED_DESCRIPTION_WIDTH = 80
+MAX_ANSWER_WIDTH = 110
 MAX_TITLE_WORD_WIDTH = 80
 MAX_TITLE_LINE_COUNT = 3
 
@@ -55,12 +58,13 @@ def get_column_title(step: Step, kind: ColumnKind) -> str:
     return short_titles.get(kind, kind)
 
 
-def measure_item_widths(items: list[ReportItem]) -> list[float]:
+def measure_item_widths(items: list[ReportItem], max_description_width: float) -> list[float]:
     """Return the width of the labels and, if any item has a description, of those."""
     label_width = max(measure_text(item.node.label, styles.CELL_STRONG) for item in items)
     widths = [min(max(label_width + CELL_MARGIN, MIN_LABEL_WIDTH), MAX_LABEL_WIDTH)]
     if description_width := max(measure_text(item.node.description, styles.CELL) for item in items):
-        widths.append(min(max(description_width + CELL_MARGIN, MIN_TEXT_WIDTH), MAX_TEXT_WIDTH))
+        width = min(description_width + CELL_MARGIN, max_description_width)
+        widths.append(max(width, MIN_DESCRIPTION_WIDTH))
     return widths
 
 
@@ -84,7 +88,7 @@ def measure_step(step: Step, step_index: int, items: list[ReportItem]) -> StepCo
         column_cells.add(Cell(get_column_title(step, kind), styles.COLUMN_SUBTITLE))
         column_cells.update(build_total_cells(totals.get(kind, ColumnTotal()), kind))
         width = max(measure_text(cell.text, cell.style) for cell in column_cells) + CELL_MARGIN
-        widths.append(min(width, MAX_TEXT_WIDTH) if kind is ColumnKind.ANSWER else width)
+        widths.append(min(width, MAX_ANSWER_WIDTH) if kind is ColumnKind.ANSWER else width)
     scale = max(1, measure_title_width(step) / sum(widths))
     return StepColumns(step, step_index, kinds, [width * scale for width in widths], cells, totals)
 
@@ -114,10 +118,17 @@ def split_bands(version: TemplateVersion, items: list[ReportItem]) -> list[Band]
     indexes = range(len(version.steps))
     used_indexes = [index for index in indexes if is_step_used(items, index)] or indexes
     steps = [measure_step(version.steps[index], index, items) for index in used_indexes]
-    item_widths = measure_item_widths(items)
+    item_widths = measure_item_widths(items, RESERVED_DESCRIPTION_WIDTH)
+    first_band, *other_bands = pack_steps_evenly(steps, item_widths)
+    steps_width = sum(sum(step.widths) for step in first_band.steps)
+    free_width = styles.CONTENT_WIDTH - item_widths[0] - steps_width
+    return [Band(measure_item_widths(items, free_width), first_band.steps), *other_bands]
+
+
+def pack_steps_evenly(steps: list[StepColumns], item_widths: list[float]) -> list[Band]:
+    """Pack for the narrowest page that needs no more bands than the real one."""
     page_width = styles.CONTENT_WIDTH
     bands = pack_steps(steps, item_widths, page_width)
-    # Packing for the narrowest page that needs no further band spreads the steps evenly.
     while 1 < len(bands) < len(steps):
         page_width -= styles.CELL_PADDING
         narrower_bands = pack_steps(steps, item_widths, page_width)

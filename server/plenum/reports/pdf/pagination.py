@@ -2,7 +2,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from plenum.reports.pdf.blocks import Block
+from plenum.reports.pdf.blocks import Block, sum_heights
 from plenum.reports.pdf.styles import CONTENT_BOTTOM, CONTENT_TOP
 
 CONTENT_HEIGHT = CONTENT_BOTTOM - CONTENT_TOP
@@ -50,7 +50,3 @@ def split_chains(blocks: list[Block]) -> Iterator[list[Block]]:
             chain = []
     if chain:
         yield chain
-
-
-def sum_heights(blocks: list[Block]) -> float:
-    return sum(block.height for block in blocks)

@@ -21,12 +21,12 @@ from plenum.reports.pdf.reading_cells import (
 from plenum.reports.snapshot import ReportItem
 from plenum.review.readings import Reading
 
-STEP_COLUMN = Column("Step", 160)
+STEP_COLUMN = Column("Step", 184)
 UNIT_COLUMN = Column("Unit", 50)
 TOLERANCE_COLUMN = Column("Tolerance", 74, "right")
 DESIGN_COLUMN = Column("Design", 52, "right")
 INITIAL_COLUMN = Column("Initial", 52, "right")
-RESULT_COLUMN = Column("Result", 96, "right")
+RESULT_COLUMN = Column("Result", 88, "right")
 DEVIATION_COLUMN = Column("% design or diff.", 82, "right")
 
 COLUMNS_BY_KIND = {

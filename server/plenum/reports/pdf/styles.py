@@ -13,7 +13,7 @@ CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN
 # Vertical positions are measured down from the top of the page.
 CONTENT_TOP = 72
 CONTENT_BOTTOM = PAGE_HEIGHT - 56
-CELL_PADDING = 5
+CELL_PADDING = 4
 
 
 def parse_color(hex_code: str) -> Color:

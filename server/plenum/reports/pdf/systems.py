@@ -14,11 +14,10 @@ from plenum.reports.snapshot import ReportItem, ReportSystem, group_by_version
 
 def build_system_section(system: ReportSystem, photo_numbers: PhotoNumbers) -> Section:
     counts = system.counts
-    facts = [
-        format_count(counts.item_count, "item"),
-        f"{format_count(counts.passed_count, 'reading')} within tolerance",
-        f"{counts.flagged_count:,} out of tolerance",
-    ]
+    facts = [format_count(counts.item_count, "item")]
+    if counts.passed_count or counts.flagged_count:
+        facts.append(f"{format_count(counts.passed_count, 'reading')} within tolerance")
+        facts.append(f"{counts.flagged_count:,} out of tolerance")
     blocks = [
         *build_text(system.title, styles.SECTION_TITLE, space_after=2),
         *build_text(" · ".join(facts), styles.BODY_MUTED, space_after=0),
