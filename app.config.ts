@@ -6,16 +6,24 @@ const APPLICATION_ID = "app.plenum.field";
 const BRAND_COLOR = "#0078D4";
 const SPLASH_COLOR = "#0A1628";
 
-// Expo sets NODE_ENV to "production" when it bundles a release.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
-if (process.env.NODE_ENV === "production" && !apiUrl.startsWith("https://")) {
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got "${apiUrl}"`);
-}
+const basePlugins: NonNullable<ExpoConfig["plugins"]> = [
+  [
+    "expo-camera",
+    {
+      cameraPermission: "Plenum uses the camera to attach photos to test steps.",
+      microphonePermission: false,
+      recordAudioAndroid: false,
+      barcodeScannerEnabled: false,
+    },
+  ],
+  ["expo-secure-store", { faceIDPermission: false }],
+  [
+    "expo-splash-screen",
+    { image: "./assets/images/splash-icon.png", imageWidth: 160, backgroundColor: SPLASH_COLOR },
+  ],
+];
 
-// The plugin uploads source maps during a release build, which fails without a Sentry account.
-const sentryPlugins = process.env.EXPO_PUBLIC_SENTRY_DSN ? ["@sentry/react-native/expo"] : [];
-
-const config: ExpoConfig = {
+const baseConfig: ExpoConfig = {
   name: "Plenum",
   slug: "plenum",
   version,
@@ -44,24 +52,16 @@ const config: ExpoConfig = {
       "android.permission.RECORD_AUDIO",
     ],
   },
-  plugins: [
-    [
-      "expo-camera",
-      {
-        cameraPermission: "Plenum uses the camera to attach photos to test steps.",
-        microphonePermission: false,
-        recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
-      },
-    ],
-    ["expo-secure-store", { faceIDPermission: false }],
-    [
-      "expo-splash-screen",
-      { image: "./assets/images/splash-icon.png", imageWidth: 160, backgroundColor: SPLASH_COLOR },
-    ],
-    ...sentryPlugins,
-  ],
   experiments: { reactCompiler: true },
 };
 
-export default config;
+// A function, because Expo loads this module before it sets NODE_ENV and reads .env.
+export default function createConfig(): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !apiUrl.startsWith("https://")) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got "${apiUrl}"`);
+  }
+  // The plugin uploads source maps during a release build, which fails without a Sentry account.
+  const sentryPlugins = process.env.EXPO_PUBLIC_SENTRY_DSN ? ["@sentry/react-native/expo"] : [];
+  return { ...baseConfig, plugins: [...basePlugins, ...sentryPlugins] };
+}

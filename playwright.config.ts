@@ -18,6 +18,7 @@ function findChromium(): string | undefined {
 export default defineConfig({
   globalSetup: "./test/support/playwright/servePreview.ts",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -9,8 +9,8 @@ const RELEASE_SOURCE = /^\/?(client|assets|node_modules)\/|^\0|^__prelude__$/;
 
 function exportBundles(): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  // The Hermes compiler has no Arm build for Linux.
-  const options = [...platformOptions, "--source-maps", "--no-bytecode"];
+  // The Hermes compiler has no Arm build for Linux, and minifying does not affect the check.
+  const options = [...platformOptions, "--source-maps", "--no-bytecode", "--no-minify"];
   execFileSync("npx", ["expo", "export", ...options, "--output-dir", OUTPUT_DIRECTORY], {
     env: { ...process.env, EXPO_PUBLIC_API_URL: "https://plenum.example.com" },
     stdio: "inherit",
