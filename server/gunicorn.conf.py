@@ -9,3 +9,6 @@ worker_class = "gevent"
 accesslog = "-"
 # Omits the client address and the query string.
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(B)s bytes %(M)s ms"
+# A device can spend longer than the default 2 s committing a page between two requests, and a
+# request that reuses a connection as the server closes it fails.
+keepalive = 75
