@@ -135,7 +135,7 @@ function ReadingResult({ reading }: { reading: ReviewReading }) {
       {facts.length > 0 && (
         <View style={styles.row}>
           <AppText variant="secondary" color="textMuted" style={styles.fill}>
-            {facts.join(" · ")}
+            {facts.join("\n")}
           </AppText>
           {evaluation && <VerdictChip verdict={evaluation.verdict} />}
         </View>

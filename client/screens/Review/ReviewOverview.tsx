@@ -44,7 +44,7 @@ export function ReviewOverview(props: ReviewOverviewProps) {
         {project.return_comment !== "" && (
           <InlineNotice icon="corner-up-left" title="Returned" message={project.return_comment} />
         )}
-        {hasLateAnswers && (
+        {hasLateAnswers && selectedFilter !== "late" && (
           <InlineNotice
             tone="warning"
             icon="clock"
@@ -85,12 +85,25 @@ export function ReviewOverview(props: ReviewOverviewProps) {
           style={styles.listNotice}
         />
       )}
+      {selectedFilter === "late" && counts.late_count > 0 && (
+        <InlineNotice
+          tone="warning"
+          icon="clock"
+          title="Late answers"
+          message="They arrived after Submit, or from someone no longer assigned."
+          style={styles.listNotice}
+        />
+      )}
       {selectedFilter === "deleted" && counts.deleted_count > 0 && (
         <InlineNotice
           tone="neutral"
-          message={`These answers are left out of totals and reports.${
-            project.status === "complete" ? " Reopen the project to restore them." : ""
-          }`}
+          icon="trash-2"
+          title="Deleted equipment"
+          message={
+            project.status === "complete"
+              ? "Left out of totals and reports. Reopen the project to restore it."
+              : "Left out of totals and reports until you restore it."
+          }
           style={styles.listNotice}
         />
       )}

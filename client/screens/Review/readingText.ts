@@ -78,8 +78,9 @@ export function listFacts(step: Step, revision: ReviewRevision, locale: NumberLo
   if (revision.initial_num !== null && !revision.na) {
     facts.push(`Initial ${formatQuantity(revision.initial_num, step.unit, locale)}`);
   }
-  if (revision.photos.length > 0 && (step.input !== "photo" || revision.na)) {
-    facts.push(formatCount(revision.photos.length, "photo"));
+  const uploadedCount = revision.photos.filter((photo) => photo.uploaded).length;
+  if (uploadedCount > 0 && (step.input !== "photo" || revision.na)) {
+    facts.push(formatCount(uploadedCount, "photo"));
   }
   return facts;
 }
