@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "./renderApp";
 import { PROJECT_ID } from "./seededDatabase";
@@ -9,12 +9,4 @@ export async function renderSheet(options: SheetOptions) {
   await app.navigate("SummarySheet", { projectId: PROJECT_ID, nodeId: SYSTEM_ID });
   await screen.findByRole("button", { name: "Open SD-1" }, { timeout: 10_000 });
   return app;
-}
-
-/** Types into the open cell editor. A test renderer sends no focus event by itself. */
-export async function typeInEditor(label: string, ...texts: string[]): Promise<void> {
-  fireEvent(screen.getByLabelText(label), "focus");
-  for (const text of texts) {
-    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-  }
 }

@@ -1,5 +1,5 @@
-import { renderSheet, typeInEditor } from "@test/support/renderSheet";
-import { pressButton } from "@test/support/screenActions";
+import { renderSheet } from "@test/support/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screenActions";
 import { AIRFLOW } from "@test/support/seededDatabase";
 import { screen } from "@testing-library/react-native";
 
@@ -19,7 +19,7 @@ test("the lowest outlet is the key, and the others show their targets", async ()
 test("targets follow a new reading of the key outlet", async () => {
   await renderBalance({ cells: [550, 400] });
   await pressButton(/^SD-2, .*key outlet/);
-  await typeInEditor("SD-2, Airflow measured", "440");
+  await typeInInput("SD-2, Airflow measured", "440");
 
   expect(await screen.findByLabelText(/^SD-1, .*target 440/)).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test("targets follow a new reading of the key outlet", async () => {
 test("Next follows the order that the rows had when the editor opened", async () => {
   await renderBalance({ cells: [550, 400, 450] });
   await pressButton(/^SD-2, .*key outlet/);
-  await typeInEditor("SD-2, Airflow measured", "600");
+  await typeInInput("SD-2, Airflow measured", "600");
   await pressButton("Next row");
 
   expect(screen.getByLabelText("SD-3, Airflow measured")).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { buildStep } from "@test/support/entityBuilders";
-import { renderSheet, typeInEditor } from "@test/support/renderSheet";
-import { pressButton } from "@test/support/screenActions";
+import { renderSheet } from "@test/support/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screenActions";
 import { AIRFLOW, PROJECT_ID } from "@test/support/seededDatabase";
 import { createConflict } from "@test/support/sheetSetup";
 import { fireEvent, screen } from "@testing-library/react-native";
@@ -18,7 +18,7 @@ describe("entering readings", () => {
   test("a typed reading updates its percent and the totals", async () => {
     await renderSheet({ cells: [500, null] });
     await pressButton("SD-2, Airflow measured: empty");
-    await typeInEditor("SD-2, Airflow measured", "430");
+    await typeInInput("SD-2, Airflow measured", "430");
 
     await expectLabel("SD-2, Airflow % design: 86.0, Out of tolerance");
     await expectLabel("Totals of Airflow measured: sum 930, average 465, 2 of 2 rows");
@@ -36,7 +36,7 @@ describe("entering readings", () => {
   test("the focused input stays mounted until the next one has the focus", async () => {
     await renderSheet({ cells: [null, null] });
     await pressButton("SD-1, Airflow measured: empty");
-    await typeInEditor("SD-1, Airflow measured", "500");
+    await typeInInput("SD-1, Airflow measured", "500");
     const findFirstInput = () =>
       screen
         .UNSAFE_getAllByType(TextInput)
@@ -53,7 +53,7 @@ describe("entering readings", () => {
   test("invalid text restores the stored value", async () => {
     await renderSheet({ cells: [500, null] });
     await pressButton("SD-1, Airflow measured: 500");
-    await typeInEditor("SD-1, Airflow measured", "1", "1,200");
+    await typeInInput("SD-1, Airflow measured", "1", "1,200");
 
     await expectLabel("SD-1, Airflow measured: 500");
   });
@@ -61,7 +61,7 @@ describe("entering readings", () => {
   test("Next stays on a cell whose text is invalid", async () => {
     await renderSheet({ cells: [null, null] });
     await pressButton("SD-1, Airflow measured: empty");
-    await typeInEditor("SD-1, Airflow measured", "1,200");
+    await typeInInput("SD-1, Airflow measured", "1,200");
     await pressButton("Next row");
 
     expect(screen.getByText(/^Not saved. Do you mean 1200 or 1.2/)).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe("entering readings", () => {
   test("closing the editor on invalid text reports that it was not saved", async () => {
     await renderSheet({ cells: [null] });
     await pressButton("SD-1, Airflow measured: empty");
-    await typeInEditor("SD-1, Airflow measured", "0.1234567");
+    await typeInInput("SD-1, Airflow measured", "0.1234567");
     await pressButton("Done");
 
     expect(screen.getByText("SD-1 was not saved. Use at most 6 decimals.")).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe("entering readings", () => {
   test("the sign key negates a pressure", async () => {
     await renderSheet({ cells: [5], steps: [buildStep({ label: "Static", unit: "Pa" })] });
     await pressButton("SD-1, Static measured: 5");
-    await typeInEditor("SD-1, Static measured");
+    await typeInInput("SD-1, Static measured");
     await pressButton("Change sign");
 
     await expectLabel("SD-1, Static measured: −5");
@@ -97,7 +97,7 @@ describe("columns", () => {
   test("an initial reading is entered beside the final one and is not judged", async () => {
     await renderSheet({ cells: [null], steps: [{ ...AIRFLOW, records_initial: true }] });
     await pressButton("SD-1, Airflow initial: empty");
-    await typeInEditor("SD-1, Airflow initial", "100");
+    await typeInInput("SD-1, Airflow initial", "100");
 
     await expectLabel("SD-1, Airflow initial: 100");
     expect(screen.queryByLabelText(/^SD-1, Airflow % design/)).toBeNull();
@@ -119,7 +119,7 @@ describe("columns", () => {
     ];
     await renderSheet({ cells: [1171], steps });
     await pressButton("SD-1, Area measured: empty");
-    await typeInEditor("SD-1, Area measured", "0.46");
+    await typeInInput("SD-1, Area measured", "0.46");
 
     await expectLabel("SD-1, Flow result: 538.66");
   });
@@ -135,7 +135,7 @@ describe("permissions", () => {
   test("an author edits a per-equipment design value", async () => {
     await renderSheet({ cells: [400], role: "author" });
     await pressButton("SD-1, Airflow design: 500");
-    await typeInEditor("SD-1, Airflow design", "400");
+    await typeInInput("SD-1, Airflow design", "400");
 
     await expectLabel("SD-1, Airflow % design: 100.0, Within tolerance");
   });

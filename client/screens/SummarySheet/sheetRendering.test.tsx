@@ -1,6 +1,6 @@
 import { buildStep } from "@test/support/entityBuilders";
-import { renderSheet, typeInEditor } from "@test/support/renderSheet";
-import { pressButton } from "@test/support/screenActions";
+import { renderSheet } from "@test/support/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screenActions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const mockCommittedIds = new Set();
@@ -34,7 +34,7 @@ const WIDE_TEMPLATE_STEPS = Array.from({ length: 200 }, (_, index) =>
 test("a keystroke re-renders only its row and the totals", async () => {
   await renderSheet({ cells: Array(50).fill(500) });
   await pressButton("SD-3, Airflow measured: 500");
-  await typeInEditor("SD-3, Airflow measured");
+  await typeInInput("SD-3, Airflow measured");
   mockCommittedIds.clear();
 
   await act(async () => fireEvent.changeText(screen.getByLabelText("SD-3, Airflow measured"), "4"));
