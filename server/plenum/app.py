@@ -11,6 +11,7 @@ from plenum.celery_app import init_celery
 from plenum.errors import register_error_handlers
 from plenum.extensions import REDIS_CLIENT_OPTIONS, compress, db, limiter, mail, migrate
 from plenum.health.routes import blueprint as health_blueprint
+from plenum.json_provider import JsonProvider
 from plenum.live_updates.server import init_live_updates
 from plenum.openapi import configure_openapi
 from plenum.photos.routes import blueprint as photos_blueprint
@@ -46,6 +47,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(build_flask_config(settings))
+    app.json = JsonProvider(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     mail.init_app(app)
