@@ -13,6 +13,8 @@ const BOX_SIZE = 30;
 interface CheckboxRowProps {
   label: string;
   description?: string;
+  /** Truncates the description after this many lines. */
+  descriptionLineCount?: number;
   value: boolean;
   onValueChange(value: boolean): void;
   /** Drawn between the checkbox and the label. */
@@ -25,6 +27,7 @@ interface CheckboxRowProps {
 export function CheckboxRow({
   label,
   description,
+  descriptionLineCount,
   value,
   onValueChange,
   leading,
@@ -68,7 +71,7 @@ export function CheckboxRow({
         <View style={styles.titles}>
           <AppText variant="cardTitle">{label}</AppText>
           {description ? (
-            <AppText variant="secondary" color="textMuted">
+            <AppText variant="secondary" color="textMuted" numberOfLines={descriptionLineCount}>
               {description}
             </AppText>
           ) : null}

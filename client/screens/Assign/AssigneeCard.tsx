@@ -20,6 +20,7 @@ export function AssigneeCard({ member, isCurrentUser, isSelected, onChange }: As
       <CheckboxRow
         label={formatMemberName(member, isCurrentUser)}
         description={member.active && member.role === "technician" ? member.email : status.label}
+        descriptionLineCount={1}
         value={isSelected}
         onValueChange={onChange}
         leading={<UserInitials name={member.display_name} tone={status.tone} />}
