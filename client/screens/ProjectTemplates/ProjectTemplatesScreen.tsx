@@ -1,6 +1,7 @@
 import { Fragment, useState } from "react";
 
 import {
+  AppText,
   DetailHeader,
   DividerLine,
   EmptyListMessage,
@@ -62,6 +63,10 @@ export function ProjectTemplatesScreen({ navigation, route }: AppScreenProps<"Pr
       )}
       {data && data.templates.length > 0 && (
         <FormScrollView>
+          <AppText variant="secondary" color="textMuted">
+            A project keeps its version of each template until you update it. Open a template that
+            has an update to see what changes.
+          </AppText>
           {isLocked && (
             <InlineNotice
               tone="neutral"

@@ -74,7 +74,7 @@ export function FileStep({ projectId, onPickFile }: FileStepProps) {
           <ListRow
             icon="repeat"
             title="Revisions are safe"
-            subtitle="A new issue updates items by tag. Readings stay as they are."
+            subtitle="A later schedule updates items by tag. Readings stay as they are."
           />
         </SurfaceCard>
       </FormScrollView>

@@ -16,7 +16,10 @@ export function ScheduleImportScreen({ route }: AppScreenProps<"ScheduleImport">
   const showToast = useToast();
   const [file, setFile] = useState<PickedDocument | null>(null);
   const [pickCount, setPickCount] = useState(0);
-  const [options, setOptions] = useState<ScheduleOptions>({ kind: "equipment" });
+  const [options, setOptions] = useState<ScheduleOptions>({
+    kind: "equipment",
+    default_parent: "",
+  });
 
   function acceptFile(pickedFile: PickedDocument | null) {
     if (!pickedFile) return;

@@ -38,9 +38,12 @@ export const StepRow = memo(function StepRow({
       >
         <IconTile icon={STEP_INPUT_ICONS[step.input]} />
         <View style={styles.titles}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {step.label}
-          </AppText>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" numberOfLines={3} style={styles.titles}>
+              {step.label}
+            </AppText>
+            {step.required && <StatusChip label="Required" />}
+          </View>
           <AppText variant="secondary" color="textMuted" numberOfLines={2}>
             {description}
           </AppText>
@@ -50,7 +53,6 @@ export const StepRow = memo(function StepRow({
             </View>
           )}
         </View>
-        {step.required && <StatusChip label="Required" />}
       </RowPressable>
     </CardSegment>
   );
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     paddingRight: spaceScale.md,
   },
   bodyWithoutHandle: { paddingLeft: spaceScale.lg },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spaceScale.sm },
   titles: { flex: 1 },
   warning: { flexDirection: "row", marginTop: spaceScale.xs },
 });

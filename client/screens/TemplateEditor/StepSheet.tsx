@@ -149,8 +149,8 @@ function StepFields({ control, stepKey, otherSteps, savedSteps }: StepFieldsProp
           control={control}
           name="choices"
           label="Options"
-          hint="One on each line."
-          placeholder={"Open\nThrottled\nClosed"}
+
+          placeholder="One option on each line"
           multiline
         />
       )}

@@ -51,11 +51,11 @@ export function TemplateCard({
           <AppText variant="cardTitle" numberOfLines={2}>
             {name}
           </AppText>
-          <View style={styles.details}>
+          <AppText variant="secondary" color="textMuted">
+            {summary}
+          </AppText>
+          <View style={styles.chips}>
             <WorkTypeChip workType={work_type} />
-            <AppText variant="secondary" color="textMuted">
-              {summary}
-            </AppText>
             {hasDraft && <StatusChip label="Unsaved draft" tone="warning" icon="edit-2" />}
           </View>
         </View>
@@ -93,13 +93,7 @@ const styles = StyleSheet.create({
     padding: spaceScale.lg,
     paddingRight: 0,
   },
-  texts: { flex: 1, gap: spaceScale.xs },
-  details: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: spaceScale.sm,
-    rowGap: spaceScale.xs,
-  },
+  texts: { flex: 1 },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
   spinner: { width: controlSizes.touchTarget },
 });

@@ -42,7 +42,7 @@ def parse_rows(text: str, delimiter: str) -> Iterator[Row]:
     number = 0
     try:
         for number, fields in enumerate(reader, start=1):
-            if any(fields):
+            if any(map(str.strip, fields)):
                 yield Row(number, [create_text_cell(field) for field in fields[:MAX_COLUMN_COUNT]])
     except csv.Error as error:
         raise ScheduleFileError(
