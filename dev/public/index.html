@@ -23,6 +23,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web ignores a Switch's thumbColor while it is on. */
+      div:has(+ input[role="switch"]) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
