@@ -23,7 +23,7 @@ import { MAX_STEPS_PER_VERSION } from "@/domain/limits";
 import { findBrokenCalculation, needsNewKey } from "@/domain/stepEdits";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { createStepKey } from "@/store/templates/templateThunks";
+import { createUuid } from "@/store/device";
 
 import { useReorderGesture } from "../shared/ReorderHandle";
 import { createBlankStep } from "./stepForm";
@@ -61,7 +61,7 @@ export function StepList({ control, savedSteps, isReadOnly, children }: StepList
   }
 
   function handleAdd() {
-    handleEdit(createBlankStep(dispatch(createStepKey)));
+    handleEdit(createBlankStep(dispatch(createUuid())));
   }
 
   function handleChangeSteps(nextSteps: Step[]) {

@@ -61,6 +61,3 @@ export function removeTemplateDraft(templateId: string | undefined): AppThunk {
   return async (_dispatch, _getState, services) =>
     removeSetting(services.getSession().database, getDraftKey(templateId));
 }
-
-export const createStepKey: AppThunk<string> = (_dispatch, _getState, { adapters }) =>
-  adapters.createUuid();
