@@ -3,12 +3,16 @@ import totalsVectors from "@test/vectors/totals.json";
 import fc from "fast-check";
 
 import { evaluateReading } from "./tolerance";
-import { computeStepTotals, replaceReading, sumReadings } from "./totals";
+import { computeStepTotals, EMPTY_STEP_SUMS, replaceReading } from "./totals";
 
 const AIRFLOW = buildStep();
 
 function buildReading({ measured, design }, step = AIRFLOW) {
   return { ...evaluateReading(step, measured, design), initialValue: null };
+}
+
+function sumReadings(readings) {
+  return readings.reduce((sums, reading) => replaceReading(sums, null, reading), EMPTY_STEP_SUMS);
 }
 
 test.each(totalsVectors)("totals: $name", (vector) => {

@@ -51,32 +51,41 @@ export const EMPTY_STEP_SUMS: StepSums = {
   comparison: EMPTY_COLUMN_SUM,
 };
 
-function addValue(column: ColumnSum, value: number | null, sign: 1 | -1): ColumnSum {
-  if (value === null) return column;
-  return { valueCount: column.valueCount + sign, sum: column.sum.plus(sign * value) };
+function replaceValue(
+  column: ColumnSum,
+  previous: number | null = null,
+  next: number | null = null,
+): ColumnSum {
+  if (previous === next) return column;
+  let { valueCount, sum } = column;
+  if (previous !== null) {
+    valueCount -= 1;
+    sum = sum.minus(previous);
+  }
+  if (next !== null) {
+    valueCount += 1;
+    sum = sum.plus(next);
+  }
+  return { valueCount, sum };
 }
 
-function addReading(sums: StepSums, reading: StepReading | null, sign: 1 | -1): StepSums {
-  if (!reading) return sums;
-  return {
-    rowCount: sums.rowCount + sign,
-    design: addValue(sums.design, reading.designValue, sign),
-    initial: addValue(sums.initial, reading.initialValue, sign),
-    measured: addValue(sums.measured, reading.value, sign),
-    comparison: addValue(sums.comparison, reading.percentOfDesign ?? reading.difference, sign),
-  };
-}
-
-export function sumReadings(readings: readonly (StepReading | null)[]): StepSums {
-  return readings.reduce((sums, reading) => addReading(sums, reading, 1), EMPTY_STEP_SUMS);
-}
-
+/** Null stands for a row that is N/A, or that is not part of the sums. */
 export function replaceReading(
   sums: StepSums,
   previous: StepReading | null,
   next: StepReading | null,
 ): StepSums {
-  return addReading(addReading(sums, previous, -1), next, 1);
+  return {
+    rowCount: sums.rowCount - (previous ? 1 : 0) + (next ? 1 : 0),
+    design: replaceValue(sums.design, previous?.designValue, next?.designValue),
+    initial: replaceValue(sums.initial, previous?.initialValue, next?.initialValue),
+    measured: replaceValue(sums.measured, previous?.value, next?.value),
+    comparison: replaceValue(
+      sums.comparison,
+      previous?.percentOfDesign ?? previous?.difference,
+      next?.percentOfDesign ?? next?.difference,
+    ),
+  };
 }
 
 function computeColumnTotals({ valueCount, sum }: ColumnSum, unit: string): ColumnTotals {

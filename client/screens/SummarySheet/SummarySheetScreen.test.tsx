@@ -183,7 +183,7 @@ describe("Fill", () => {
   test("Overwrite replaces a reading", async () => {
     await renderSheet({ cells: [300, 250] });
     await pressButton("Select column Airflow measured");
-    fireEvent(screen.getByRole("switch", { name: "Overwrite" }), "valueChange", true);
+    fireEvent(screen.getByLabelText("Overwrite"), "valueChange", true);
     await pressButton("Fill down");
 
     await expectLabel("SD-2, Airflow measured: 300");

@@ -1,8 +1,8 @@
-import type { Step } from "@/domain/entities";
+import type { DesignValues, Step } from "@/domain/entities";
 import {
   computeStepTotals,
+  EMPTY_STEP_SUMS,
   replaceReading,
-  sumReadings,
   type StepReading,
   type StepTotals,
 } from "@/domain/totals";
@@ -13,13 +13,20 @@ import type { AppState } from "../types";
 import { getStepReading } from "./cells";
 import type { SheetTab } from "./sheetTabs";
 
+interface SummedRow {
+  /** The step's response, or all of the row's responses for a calculated step. */
+  source: object | undefined;
+  designValues: DesignValues;
+  reading: StepReading | null;
+}
+
 /**
  * The first call sums every row of tab. Later calls apply only the rows that changed since the
  * previous call, so the cost of a keystroke does not depend on the row count.
  */
 export function createTotalsSelector(tab: SheetTab, step: Step): (state: AppState) => StepTotals {
-  const readingsByNodeId = new Map<string, StepReading | null>();
-  let sums = sumReadings([]);
+  const summedRows = new Map<string, SummedRow>();
+  let sums = EMPTY_STEP_SUMS;
   let totals = computeStepTotals(step, sums);
   let previousProject: AppState["openProject"] | undefined;
 
@@ -29,7 +36,7 @@ export function createTotalsSelector(tab: SheetTab, step: Step): (state: AppStat
       ...getChangedKeys(previousProject.nodes, nodes),
       ...getChangedKeys(previousProject.responses, responses),
     ];
-    return new Set(nodeIds.filter((nodeId) => readingsByNodeId.has(nodeId)));
+    return new Set(nodeIds.filter((nodeId) => summedRows.has(nodeId)));
   }
 
   return (state) => {
@@ -38,9 +45,12 @@ export function createTotalsSelector(tab: SheetTab, step: Step): (state: AppStat
     for (const nodeId of findChangedNodeIds(state.openProject)) {
       const responses = selectNodeResponses(state, nodeId) ?? {};
       const designValues = selectNode(state, nodeId)?.design_values ?? {};
+      const source = step.calculation ? responses : responses[step.step_key];
+      const row = summedRows.get(nodeId);
+      if (row && row.source === source && row.designValues === designValues) continue;
       const reading = getStepReading(tab.numericSteps, step, responses, designValues);
-      sums = replaceReading(sums, readingsByNodeId.get(nodeId) ?? null, reading);
-      readingsByNodeId.set(nodeId, reading);
+      sums = replaceReading(sums, row?.reading ?? null, reading);
+      summedRows.set(nodeId, { source, designValues, reading });
     }
     previousProject = state.openProject;
     if (sums !== previousSums) totals = computeStepTotals(step, sums);
