@@ -5,7 +5,8 @@ import path from "node:path";
 
 const OUTPUT_DIRECTORY = "dist";
 const PLATFORMS = ["ios", "android"];
-const RELEASE_SOURCE = /^\/?(client|assets|node_modules)\/|^\0|^__prelude__$/;
+/** The last two alternatives match the modules that Metro and Sentry generate. */
+const RELEASE_SOURCE = /^\/?(client|assets|node_modules)\/|^\0|^__\w+__$/;
 
 function exportBundles(): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ["--platform", platform]);
