@@ -69,6 +69,7 @@ async function seedSubmittedProject(organisation: TestOrganisation, technician: 
     photo_ids: [randomUUID()],
   });
   await project.deleteNode(removed!);
+  await project.deleteNode(await project.addNode({ name: "Garage exhaust" }));
   await project.submit(technician);
   return { project, lateOutlet: outlets[3]! };
 }

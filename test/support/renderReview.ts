@@ -17,7 +17,8 @@ const EMPTY_COUNTS: ReviewPage["counts"] = {
   open_deficiency_count: 0,
   corrected_deficiency_count: 0,
   late_count: 0,
-  deleted_count: 0,
+  deleted_subtree_count: 0,
+  deleted_response_count: 0,
 };
 
 export interface PageOverrides extends Partial<Pick<ReviewPage, "items" | "next_cursor">> {

@@ -9,14 +9,22 @@ import { getItemTitle } from "./readingText";
 interface GroupHeadingProps {
   group: ReviewGroup | null;
   isDeleted: boolean;
+  isEmpty: boolean;
   /** Shows Restore. */
   onRestore?(group: ReviewGroup): void;
 }
 
-export function GroupHeading({ group, isDeleted, onRestore }: GroupHeadingProps) {
+export function GroupHeading({ group, isDeleted, isEmpty, onRestore }: GroupHeadingProps) {
   const { colors } = useThemeTokens();
   return (
-    <View style={[styles.row, styles.group, { backgroundColor: colors.card }]}>
+    <View
+      style={[
+        styles.row,
+        styles.group,
+        isEmpty && styles.emptyGroup,
+        { backgroundColor: colors.card },
+      ]}
+    >
       {isDeleted && <IconTile icon="trash-2" tone="neutral" />}
       <AppText variant="cardTitle" role="heading" numberOfLines={3} style={styles.fill}>
         {group?.title ?? "Other equipment"}
@@ -74,6 +82,10 @@ const styles = StyleSheet.create({
     paddingVertical: spaceScale.sm,
     borderTopLeftRadius: cornerRadii.card,
     borderTopRightRadius: cornerRadii.card,
+  },
+  emptyGroup: {
+    borderBottomLeftRadius: cornerRadii.card,
+    borderBottomRightRadius: cornerRadii.card,
   },
   item: { paddingVertical: spaceScale.sm },
   fill: { flex: 1 },

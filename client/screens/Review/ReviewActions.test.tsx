@@ -81,7 +81,7 @@ describe("a complete project", () => {
 
   test("does not offer to restore deleted equipment", async () => {
     const items = [buildReviewItem("SD-1")];
-    const counts = { deleted_count: 1 };
+    const counts = { deleted_subtree_count: 1, deleted_response_count: 1 };
     await renderReview(() => ({ project: { status: "complete" }, counts, items }));
     await pressButton("Show deleted equipment");
     await screen.findByRole("button", { name: /^SD-1/ });

@@ -46,6 +46,7 @@ export function ReviewList(props: ReviewListProps) {
       <GroupHeading
         group={row.group}
         isDeleted={isDeleted}
+        isEmpty={row.isEmpty}
         onRestore={isDeleted && project.status !== "complete" ? restoreNode : undefined}
       />
     );

@@ -72,11 +72,11 @@ export function ReviewOverview(props: ReviewOverviewProps) {
           ),
         )}
       </FilterPillRow>
-      {selectedFilter === "all" && counts.deleted_count > 0 && (
+      {selectedFilter === "all" && counts.deleted_response_count > 0 && (
         <InlineNotice
           tone="neutral"
           icon="trash-2"
-          message={`Deleted equipment has ${formatCount(counts.deleted_count, "answer")}`}
+          message={`Deleted equipment has ${formatCount(counts.deleted_response_count, "answer")}`}
           action={{
             label: "Show",
             accessibilityLabel: "Show deleted equipment",
@@ -94,7 +94,7 @@ export function ReviewOverview(props: ReviewOverviewProps) {
           style={styles.listNotice}
         />
       )}
-      {selectedFilter === "deleted" && counts.deleted_count > 0 && (
+      {selectedFilter === "deleted" && counts.deleted_subtree_count > 0 && (
         <InlineNotice
           tone="neutral"
           icon="trash-2"

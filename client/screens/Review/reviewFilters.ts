@@ -83,13 +83,13 @@ export const REVIEW_FILTERS: Record<ReviewFilter, FilterDefinition> = {
   },
   deleted: {
     label: "Deleted equipment",
-    countName: "deleted_count",
+    countName: "deleted_subtree_count",
     icon: "trash-2",
     isOptional: true,
     emptyMessage: {
       icon: "trash-2",
       title: "No deleted equipment",
-      message: "Deleted equipment that has answers appears here, where you can restore it.",
+      message: "Whatever is deleted from the tree appears here, where you can restore it.",
     },
   },
 };

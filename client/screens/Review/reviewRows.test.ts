@@ -28,6 +28,11 @@ describe("buildReviewRows", () => {
     expect(flags).toEqual([false, true, true]);
   });
 
+  test("keeps the heading of deleted equipment that has no answers", () => {
+    const root = buildReviewItem("", { node_id: "ahu-1", readings: [] });
+    expect(buildReviewRows([root])).toMatchObject([{ type: "group", isEmpty: true }]);
+  });
+
   test("lists an item once when two pages hold it", () => {
     const item = buildReviewItem("SD-1");
     expect(listRowTypes(item, item)).toEqual(["group", "reading"]);

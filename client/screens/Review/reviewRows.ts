@@ -4,6 +4,8 @@ export interface GroupRowData {
   type: "group";
   key: string;
   group: ReviewGroup | null;
+  /** True for deleted equipment that has no answers. */
+  isEmpty: boolean;
 }
 
 export interface ItemRowData {
@@ -32,17 +34,21 @@ function isSameGroup(item: ReviewItem, otherItem: ReviewItem | undefined): boole
 export function buildReviewRows(pagedItems: ReviewItem[]): ReviewRowData[] {
   // An item that moves between the requests for two pages can be in both.
   const itemsByNodeId = new Map(pagedItems.map((item) => [item.node_id, item]));
-  const items = [...itemsByNodeId.values()].filter((item) => item.readings.length > 0);
+  const items = [...itemsByNodeId.values()].filter(
+    // The root of a deleted subtree is its own group, and is listed even without readings.
+    (item) => item.readings.length > 0 || item.node_id === item.group?.node_id,
+  );
 
   return items.flatMap((item, itemIndex) => {
     const { node_id: nodeId, group, readings } = item;
     const rows: ReviewRowData[] = [];
+    const endsGroup = !isSameGroup(item, items[itemIndex + 1]);
     if (!isSameGroup(item, items[itemIndex - 1])) {
-      rows.push({ type: "group", key: `group:${nodeId}`, group });
+      const isEmpty = endsGroup && readings.length === 0;
+      rows.push({ type: "group", key: `group:${nodeId}`, group, isEmpty });
     }
     const namesItem = readings.length === 1;
-    if (!namesItem) rows.push({ type: "item", key: nodeId, item });
-    const endsGroup = !isSameGroup(item, items[itemIndex + 1]);
+    if (readings.length > 1) rows.push({ type: "item", key: nodeId, item });
     readings.forEach((reading, readingIndex) => {
       const key = `${nodeId}:${reading.step.step_key}`;
       const isLastInGroup = endsGroup && readingIndex === readings.length - 1;

@@ -10,7 +10,9 @@ from plenum.review.schemas import ReviewFilter
 def is_node_listed(outline: ProjectOutline, node: OutlineNode, review_filter: ReviewFilter) -> bool:
     if node.id in outline.deleted_ids:
         has_responses = node.id in outline.response_counts_by_node_id
-        return review_filter == ReviewFilter.DELETED and has_responses
+        # The root is listed even without responses, so that every deletion can be undone.
+        is_relevant = has_responses or outline.is_deleted_root(node)
+        return review_filter == ReviewFilter.DELETED and is_relevant
     match review_filter:
         case ReviewFilter.ALL:
             return node.has_template or node.id in outline.response_counts_by_node_id

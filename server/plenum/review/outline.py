@@ -1,6 +1,7 @@
 """A project's tree with counts per node: enough to filter and total it without its responses."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
@@ -66,6 +67,9 @@ class ProjectOutline:
     def get_live_nodes(self) -> list[OutlineNode]:
         return [node for node in self.nodes_by_id.values() if node.id not in self.deleted_ids]
 
+    def is_deleted_root(self, node: OutlineNode) -> bool:
+        return node.deleted and node.parent_id not in self.deleted_ids
+
     def get_marks(self, node: OutlineNode) -> MarkCounts:
         return self.marks_by_node_id.get(node.id, NO_MARKS)
 
@@ -94,10 +98,17 @@ class ProjectOutline:
             open_deficiency_count=sum(mark.open_deficiency_count for mark in marks),
             corrected_deficiency_count=sum(mark.corrected_deficiency_count for mark in marks),
             late_count=sum(mark.late_count for mark in marks),
-            deleted_count=sum(
-                self.response_counts_by_node_id.get(node_id, 0) for node_id in self.deleted_ids
-            ),
+            deleted_subtree_count=self.deleted_subtree_count,
+            deleted_response_count=self.deleted_response_count,
         )
+
+    @cached_property
+    def deleted_subtree_count(self) -> int:
+        return sum(self.is_deleted_root(self.nodes_by_id[node_id]) for node_id in self.deleted_ids)
+
+    @cached_property
+    def deleted_response_count(self) -> int:
+        return sum(self.response_counts_by_node_id.get(node_id, 0) for node_id in self.deleted_ids)
 
 
 def load_outline(project_id: UUID) -> ProjectOutline:

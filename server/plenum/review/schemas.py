@@ -26,7 +26,7 @@ class ReviewQuery(Schema):
 
 
 class ReviewCounts(Schema):
-    """Covers the whole project. Only deleted_count includes deleted nodes."""
+    """Covers the whole project. Only the last two counts include deleted nodes."""
 
     item_count: int
     incomplete_item_count: int
@@ -36,7 +36,8 @@ class ReviewCounts(Schema):
     open_deficiency_count: int
     corrected_deficiency_count: int
     late_count: int
-    deleted_count: int
+    deleted_subtree_count: int
+    deleted_response_count: int
 
 
 class ReviewPhoto(Schema):

@@ -23,7 +23,7 @@ def restore_node(reviewed, node):
 
 
 def test_scenario_5_readings_of_deleted_equipment_are_listed_separately(reviewed, system):
-    [item] = reviewed.get_page(filter="deleted")["items"]
+    _, item = reviewed.get_page(filter="deleted")["items"]
 
     assert item["group"] == {"node_id": str(system.id), "title": "AHU-1"}
     assert item["readings"][0]["response"]["value_num"] == 100
@@ -39,7 +39,20 @@ def test_deleted_equipment_is_absent_from_other_filters(reviewed, review_filter)
 def test_deleted_equipment_counts_only_as_deleted(reviewed):
     counts = reviewed.get_page()["counts"]
 
-    assert {name: count for name, count in counts.items() if count} == {"deleted_count": 1}
+    assert {name: count for name, count in counts.items() if count} == {
+        "deleted_subtree_count": 1,
+        "deleted_response_count": 1,
+    }
+
+
+def test_deleted_subtree_without_responses_is_listed_by_its_root(reviewed):
+    system = reviewed.add_node(name="AHU-1")
+    reviewed.add_item("SD-1", system)
+    reviewed.delete_node(system)
+
+    [item] = reviewed.get_page(filter="deleted")["items"]
+
+    assert (item["node_id"], item["readings"]) == (str(system.id), [])
 
 
 def test_restore_brings_back_the_subtree_with_its_readings(reviewed, system):

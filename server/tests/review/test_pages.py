@@ -62,7 +62,8 @@ def test_counts_cover_the_project_whatever_the_filter(reviewed):
         "open_deficiency_count": 1,
         "corrected_deficiency_count": 1,
         "late_count": 0,
-        "deleted_count": 0,
+        "deleted_subtree_count": 0,
+        "deleted_response_count": 0,
     }
 
 
