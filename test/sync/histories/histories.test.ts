@@ -60,7 +60,7 @@ test.each(SEEDS)("the history of seed %i loses no value and converges", async (s
   try {
     await runHistory(history, seed);
   } catch (cause) {
-    const command = `SYNC_HISTORY_SEED=${seed} SYNC_HISTORY_COUNT=1 npm run test:sync -- histories`;
+    const command = `SYNC_HISTORY_SEED=${seed} SYNC_HISTORY_COUNT=1 npx jest histories --selectProjects sync`;
     const log = HISTORY_COUNT === 1 ? history.events : [];
     throw new Error([`To repeat this history with its log: ${command}`, ...log].join("\n"), {
       cause,
