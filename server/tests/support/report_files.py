@@ -1,4 +1,4 @@
-"""Reads report files. Run as a script, for end-to-end tests, it prints a file as JSON."""
+"""Reads report files. Run as a script, for end-to-end tests, it saves FILE as FILE.json."""
 
 import json
 import sys
@@ -30,4 +30,4 @@ def read_workbook_rows(content):
 if __name__ == "__main__":
     path = Path(sys.argv[1])
     read_content = read_pdf_pages if path.suffix == ".pdf" else read_workbook_rows
-    print(json.dumps(read_content(path.read_bytes()), default=str))
+    Path(f"{path}.json").write_text(json.dumps(read_content(path.read_bytes()), default=str))
