@@ -78,7 +78,11 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
             "pool_pre_ping": True,
-            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+            "connect_args": {
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+                # A plan that was prepared while a table was small would keep scanning all of it.
+                "prepare_threshold": None,
+            },
             # Keeps readings and e-mail addresses out of logged database errors.
             "hide_parameters": True,
         },

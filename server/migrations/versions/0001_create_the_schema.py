@@ -59,10 +59,10 @@ def upgrade() -> None:
     )
     op.create_table(
         "sync_receipts",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("server_rev", sa.Integer(), nullable=True),
-        sa.PrimaryKeyConstraint("user_id", "item_id", name=op.f("pk_sync_receipts")),
+        sa.PrimaryKeyConstraint("item_id", "user_id", name=op.f("pk_sync_receipts")),
     )
     op.create_table(
         "templates",

@@ -89,6 +89,7 @@ class SyncReceipt(Base):
 
     __tablename__ = "sync_receipts"
 
-    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    # item_id leads the key, so that no plan reads all the receipts of a user.
     item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
     server_rev: Mapped[int | None]

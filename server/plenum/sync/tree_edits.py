@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plenum.bulk_sql import insert_rows, match_any_id, upsert_rows
-from plenum.domain.enums import StepInput
-from plenum.domain.units import allows_negative
+from plenum.domain.units import allows_negative_design
 from plenum.errors import ApiError
 from plenum.extensions import db
 from plenum.live_updates.service import notify_project_changed
@@ -101,16 +100,15 @@ def load_non_negative_step_keys(
     if not step_keys:
         return set()
     steps = db.session.execute(
-        select(Step.step_key, Step.unit)
+        select(Step.step_key, Step.input, Step.unit)
         .join(TemplateVersion)
         .join(TemplateVersion.template)
         .where(
             Template.org_id == project.org_id,
-            Step.input == StepInput.NUMBER,
             match_any_id(Step.step_key, step_keys),
         )
     )
-    return {step_key for step_key, unit in steps if not allows_negative(unit)}
+    return {step.step_key for step in steps if not allows_negative_design(step.input, step.unit)}
 
 
 def save_new_templates(
