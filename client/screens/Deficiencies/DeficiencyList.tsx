@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import {
   DetailHeader,
@@ -16,11 +16,11 @@ import { spaceScale } from "@/constants";
 import type { DeficiencyStatus } from "@/domain/entities";
 import { DEFICIENCY_STATUS_LABELS } from "@/domain/labels";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { loadDeficiencies } from "@/store/openProject/deficiencyThunks";
 import { selectProject } from "@/store/projects/projectsSlice";
 
 import { DeficiencyCard } from "./DeficiencyCard";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 const STATUS_FILTERS = [null, "open", "corrected"] as const;
 
@@ -48,10 +48,7 @@ export function DeficiencyList({ projectId }: { projectId: string }) {
   const bottomInset = useBottomInset();
   const projectName = useAppSelector((state) => selectProject(state, projectId)?.name);
   const [statusFilter, setStatusFilter] = useState<DeficiencyStatus | null>(null);
-  const { data: deficiencies, failure, reload } = useDeviceQuery(loadDeficiencies);
-
-  // Test Run may have changed a deficiency while it covered this screen.
-  useEffect(() => navigation.addListener("focus", reload), [navigation, reload]);
+  const { data: deficiencies, failure, reload } = useFocusedDeviceQuery(loadDeficiencies);
 
   function filterByStatus(status: DeficiencyStatus | null) {
     return (deficiencies ?? []).filter(

@@ -1,10 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Fragment } from "react";
 
 import { DividerLine, InlineNotice, ListRow, SectionHeading, SurfaceCard } from "@/components";
 import { formatByteCount } from "@/domain/countFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { selectFreeByteCount } from "@/store/device";
 import { selectProjects } from "@/store/projects/projectsSlice";
@@ -12,16 +10,11 @@ import { measureStorage } from "@/store/projects/storageThunks";
 
 import { LowStorageNotice } from "../shared/LowStorageNotice";
 import { DownloadedProjectRow } from "./DownloadedProjectRow";
-
-const storageQuery = measureStorage();
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 export function StorageSection() {
   // Measuring reads every project, so it must not follow each sync while the tab is hidden.
-  const {
-    data: byteCounts,
-    failure,
-    reload,
-  } = useDeviceQuery(storageQuery, { isPaused: !useIsFocused() });
+  const { data: byteCounts, failure, reload } = useFocusedDeviceQuery(measureStorage);
   const freeByteCount = useAppSelector(selectFreeByteCount);
   const projects = useFocusedSelector(selectProjects).filter(
     (project) => project.download_state !== "not_downloaded",

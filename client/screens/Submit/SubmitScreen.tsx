@@ -18,7 +18,6 @@ import {
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { describeError } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
@@ -30,6 +29,7 @@ import { selectProject } from "@/store/projects/projectsSlice";
 import { submitProject } from "@/store/projects/statusThunks";
 
 import { MissingStepList } from "./MissingStepList";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 export function SubmitScreen({ route }: AppScreenProps<"Submit">) {
   const { projectId } = route.params;
@@ -46,7 +46,7 @@ function SubmitCheck({ project }: { project: DeviceProject }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { data: missingSteps, failure, reload } = useDeviceQuery(loadMissingSteps);
+  const { data: missingSteps, failure, reload } = useFocusedDeviceQuery(loadMissingSteps);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isReady = missingSteps?.totalCount === 0 && !project.has_plan_update;
 

@@ -1,5 +1,4 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -13,9 +12,7 @@ import {
 import { spaceScale } from "@/constants";
 import { formatTimeWithDay } from "@/domain/timeFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { describeError } from "@/lib/api/errorMessages";
-import type { TabScreenProps } from "@/navigation/routes";
 import { selectLastSyncedAt } from "@/store/projects/projectsSlice";
 import { loadSyncQueue } from "@/store/sync/queueThunks";
 
@@ -28,6 +25,7 @@ import { RefusedItemCard } from "./RefusedItemCard";
 import { RetryAllNotice } from "./RetryAllNotice";
 import { SyncActionBar } from "./SyncActionBar";
 import { SyncNotices } from "./SyncNotices";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 function renderRow({ item: row }: ListRenderItemInfo<QueueRow>) {
   switch (row.type) {
@@ -59,13 +57,10 @@ function renderRow({ item: row }: ListRenderItemInfo<QueueRow>) {
   }
 }
 
-export function SyncScreen({ navigation }: TabScreenProps<"Sync">) {
+export function SyncScreen() {
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
-  const { data: queues, failure, reload } = useDeviceQuery(loadSyncQueue);
+  const { data: queues, failure, reload } = useFocusedDeviceQuery(loadSyncQueue);
   const { pendingCount, conflictCount, failedCount } = countQueueItems(queues ?? []);
-
-  // Edits made on other screens do not reload this query, which keeps a keystroke cheap.
-  useEffect(() => navigation.addListener("focus", reload), [navigation, reload]);
 
   const header = (
     <GradientHeader

@@ -20,7 +20,6 @@ import { spaceScale } from "@/constants";
 import { WORK_TYPE_LABELS } from "@/domain/labels";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { useManualRefresh } from "@/hooks/useManualRefresh";
 import { describeError } from "@/lib/api/errorMessages";
 import type { TabScreenProps } from "@/navigation/routes";
@@ -31,6 +30,7 @@ import { loadTemplateLibrary } from "@/store/templates/templateThunks";
 import { EMPTY_TEMPLATE_FILTERS } from "./filterTemplates";
 import { NoTemplatesMessage } from "./NoTemplatesMessage";
 import { TemplateList } from "./TemplateList";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 
@@ -39,11 +39,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
   const account = useAccount();
   const isOnline = useAppSelector(selectIsOnline);
   const isFocused = useIsFocused();
-  const {
-    data: library,
-    failure,
-    reload,
-  } = useDeviceQuery(loadTemplateLibrary, { isPaused: !isFocused });
+  const { data: library, failure, reload } = useFocusedDeviceQuery(loadTemplateLibrary);
   const { isRefreshing, refresh } = useManualRefresh();
   const [filters, setFilters] = useState(EMPTY_TEMPLATE_FILTERS);
   const templateCount = library?.templates.length ?? 0;
