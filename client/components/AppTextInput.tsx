@@ -1,9 +1,12 @@
 import type { Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { inputTextStyle, MAX_FONT_SCALE } from "@/constants";
+import { brandPalette, inputTextStyle, MAX_FONT_SCALE } from "@/constants";
 
 import { useThemeTokens } from "./ThemeTokensProvider";
+
+/** iOS makes the highlight translucent itself, and draws the cursor in the same colour. */
+const SELECTION_COLOR = Platform.OS === "ios" ? brandPalette.blue : brandPalette.textSelection;
 
 export interface AppTextInputProps extends TextInputProps {
   accessibilityLabel: string;
@@ -18,6 +21,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.placeholder}
       cursorColor={colors.primary}
+      selectionColor={SELECTION_COLOR}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={isDark ? "dark" : "light"}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}

@@ -8,6 +8,7 @@ export const brandPalette = {
   navyLight: "#0D2F52",
   white: "#FFFFFF",
   black: "#000000",
+  textSelection: "rgba(0, 120, 212, 0.35)",
   mediaScrim: "rgba(0, 0, 0, 0.6)",
 } as const;
 

@@ -23,9 +23,9 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* react-native-web ignores a Switch's thumbColor while it is on. */
-      div:has(+ input[role="switch"]) {
-        background-color: #fff !important;
+      /* react-native-web ignores a TextInput's selectionColor. */
+      ::selection {
+        background-color: rgba(0, 120, 212, 0.35);
       }
     </style>
   </head>
