@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactNode } from "react";
+import { useContext, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentColumn, spaceScale } from "@/constants";
 
 import { useThemeTokens } from "./ThemeTokensProvider";
+import { useToastClearance } from "./ToastProvider";
 
 interface ActionBarProps {
   /** Laid out in a row. */
@@ -23,8 +24,12 @@ export function ActionBar({ children, above }: ActionBarProps) {
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const [barHeight, setBarHeight] = useState(0);
+  useToastClearance(barHeight + tabBarHeight);
   return (
     <View
+      onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         {

@@ -1,11 +1,21 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 
-import { brandPalette, controlSizes, cornerRadii, spaceScale } from "@/constants";
+import { brandPalette, controlSizes, cornerRadii, palette, spaceScale } from "@/constants";
 
 import { AppButton } from "./AppButton";
 import { AppIcon } from "./AppIcon";
@@ -14,8 +24,8 @@ import { NavyTokensProvider } from "./ThemeTokensProvider";
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-/** Clears an ActionBar or the tab bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar on a screen that has no ActionBar. */
+const DEFAULT_CLEARANCE = 64;
 
 const TONE_ICONS = { success: "check-circle", info: "info", danger: "alert-circle" } as const;
 
@@ -25,10 +35,17 @@ export interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
+/** The distance from the bottom of the window that a toast must leave uncovered. */
+interface Clearance {
+  height: number;
+}
+
 const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+const ClearanceContext = createContext<Dispatch<SetStateAction<Clearance | null>> | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [clearance, setClearance] = useState<Clearance | null>(null);
 
   useEffect(() => {
     if (!toast) return;
@@ -38,10 +55,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const toastView = toast && <ToastView {...toast} onDismiss={() => setToast(null)} />;
+  const toastView = toast && (
+    <ToastView {...toast} clearance={clearance} onDismiss={() => setToast(null)} />
+  );
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ClearanceContext value={setClearance}>{children}</ClearanceContext>
       {/* iOS presents modal screens above the root view, where they would cover the toast. */}
       {toastView && Platform.OS === "ios" ? (
         <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
@@ -60,12 +79,27 @@ export function useToast(): (options: ToastOptions) => void {
   return showToast;
 }
 
+/** Keeps toasts at least height above the bottom of the window while the screen is focused. */
+export function useToastClearance(height: number): void {
+  const setClearance = useContext(ClearanceContext);
+  useFocusEffect(
+    useCallback(() => {
+      const clearance = { height };
+      setClearance?.(clearance);
+      // The next screen can gain focus before this one loses it.
+      return () => setClearance?.((current) => (current === clearance ? null : current));
+    }, [height, setClearance]),
+  );
+}
+
 interface ToastViewProps extends ToastOptions {
+  clearance: Clearance | null;
   onDismiss(): void;
 }
 
-function ToastView({ message, tone = "success", action, onDismiss }: ToastViewProps) {
+function ToastView({ message, tone = "success", action, clearance, onDismiss }: ToastViewProps) {
   const insets = useSafeAreaInsets();
+  const bottom = (clearance?.height ?? insets.bottom + DEFAULT_CLEARANCE) + spaceScale.md;
 
   function handleActionPress() {
     onDismiss();
@@ -73,7 +107,7 @@ function ToastView({ message, tone = "success", action, onDismiss }: ToastViewPr
   }
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
       <NavyTokensProvider>
         <Animated.View
           entering={FadeInDown.duration(180)}
@@ -113,6 +147,8 @@ const styles = StyleSheet.create({
     gap: spaceScale.md,
     paddingHorizontal: spaceScale.lg,
     borderRadius: cornerRadii.button,
+    borderWidth: 1,
+    borderColor: palette.navy.inputBorder,
     backgroundColor: brandPalette.navyLight,
     boxShadow: "0px 6px 20px rgba(0, 0, 0, 0.3)",
   },
