@@ -108,7 +108,9 @@ function SheetPanel({
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderTopColor: colors.divider }]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -142,7 +144,8 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: "row",
     padding: spaceScale.lg,
-    paddingTop: spaceScale.xs,
+    paddingTop: spaceScale.md,
     gap: spaceScale.md,
+    borderTopWidth: 1,
   },
 });

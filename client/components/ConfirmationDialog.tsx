@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   bodyContent: { alignItems: "center", gap: spaceScale.sm },
   details: {
     alignSelf: "stretch",
+    marginTop: spaceScale.xs,
     padding: spaceScale.md,
     gap: spaceScale.xs,
     borderRadius: cornerRadii.tile,

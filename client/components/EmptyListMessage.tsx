@@ -20,6 +20,8 @@ interface EmptyListMessageProps {
   tone?: Tone;
   action?: MessageAction;
   secondaryAction?: MessageAction;
+  /** Takes only its own height, as an introduction to the content below it. */
+  isInline?: boolean;
 }
 
 export function EmptyListMessage({
@@ -29,9 +31,10 @@ export function EmptyListMessage({
   tone,
   action,
   secondaryAction,
+  isInline = false,
 }: EmptyListMessageProps) {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isInline && styles.inline]}>
       <IconTile icon={icon} tone={tone} size={72} isRound />
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" align="center">
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spaceScale.xl,
     paddingVertical: spaceScale.xxl,
   },
+  inline: { flexGrow: 0, paddingTop: spaceScale.xl, paddingBottom: 0 },
   texts: { maxWidth: 340, gap: 6 },
   actions: { minWidth: 200, maxWidth: "100%", gap: spaceScale.xs, marginTop: spaceScale.xs },
 });

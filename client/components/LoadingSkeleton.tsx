@@ -15,9 +15,15 @@ import { useThemeTokens } from "./ThemeTokensProvider";
 interface LoadingSkeletonProps {
   accessibilityLabel: string;
   rowCount?: number;
+  /** Omits the padding, inside a list that has its own. */
+  isInline?: boolean;
 }
 
-export function LoadingSkeleton({ accessibilityLabel, rowCount = 4 }: LoadingSkeletonProps) {
+export function LoadingSkeleton({
+  accessibilityLabel,
+  rowCount = 4,
+  isInline,
+}: LoadingSkeletonProps) {
   const { colors } = useThemeTokens();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
@@ -28,7 +34,7 @@ export function LoadingSkeleton({ accessibilityLabel, rowCount = 4 }: LoadingSke
       accessible
       role="progressbar"
       accessibilityLabel={accessibilityLabel}
-      style={[styles.list, pulseStyle]}
+      style={[styles.list, !isInline && styles.padded, pulseStyle]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
         <SurfaceCard key={index} style={styles.row}>
@@ -44,7 +50,8 @@ export function LoadingSkeleton({ accessibilityLabel, rowCount = 4 }: LoadingSke
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spaceScale.lg, gap: spaceScale.md, flexShrink: 1, overflow: "hidden" },
+  list: { gap: spaceScale.md, flexShrink: 1, overflow: "hidden" },
+  padded: { padding: spaceScale.lg },
   row: { flexDirection: "row", alignItems: "center" },
   circle: { width: 48, height: 48, borderRadius: cornerRadii.pill },
   lines: { flex: 1, gap: spaceScale.sm },

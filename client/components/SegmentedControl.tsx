@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spaceScale.xs,
     borderRadius: cornerRadii.input - spaceScale.xs,
   },
 });

@@ -51,6 +51,8 @@ export function TabsNavigator() {
         tabBarActiveTintColor: colors.info,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 1 },
+        // Beside the icon, which is the default on tablets, the badge covers the label.
+        tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { ...textStyles.caption, fontFamily: fontFamilies.bold },
         tabBarBadgeStyle: {
           color: colors.onPrimary,

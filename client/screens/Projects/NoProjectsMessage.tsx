@@ -36,7 +36,9 @@ export function NoProjectsMessage({
       />
     );
   }
-  if (!hasSynced && isSyncing) return <LoadingSkeleton accessibilityLabel="Loading projects" />;
+  if (!hasSynced && isSyncing) {
+    return <LoadingSkeleton accessibilityLabel="Loading projects" isInline />;
+  }
   if (!hasSynced && (failure || !isOnline)) {
     return (
       <RetryMessage

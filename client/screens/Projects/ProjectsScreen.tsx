@@ -130,7 +130,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
 const styles = StyleSheet.create({
   filters: { paddingTop: spaceScale.sm, paddingBottom: spaceScale.xs },
   list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
-  listWithoutFilters: { paddingTop: spaceScale.lg },
+  listWithoutFilters: { flexGrow: 1, paddingTop: spaceScale.lg },
   // The empty last child turns the gap into a bottom margin only when a notice is shown.
   notices: { gap: spaceScale.md },
   newButton: { flex: 1 },

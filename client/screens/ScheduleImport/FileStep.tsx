@@ -54,6 +54,7 @@ export function FileStep({ projectId, onPickFile }: FileStepProps) {
           />
         )}
         <EmptyListMessage
+          isInline
           icon="file-text"
           title="Start from the engineer’s schedule"
           message={`Choose a CSV file or an Excel workbook (.xlsx) of up to ${MAX_FILE_MEGABYTES} MB.`}

@@ -118,6 +118,7 @@ function SubmitSummary({ project }: { project: DeviceProject }) {
   return (
     <FormScrollView>
       <EmptyListMessage
+        isInline
         icon="check-circle"
         tone="success"
         title="Ready to submit"

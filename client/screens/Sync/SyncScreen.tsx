@@ -117,6 +117,6 @@ export function SyncScreen() {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", gap: spaceScale.sm },
-  list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.lg },
+  list: { flexGrow: 1, paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.lg },
   row: { paddingBottom: spaceScale.md },
 });

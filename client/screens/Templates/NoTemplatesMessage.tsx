@@ -40,7 +40,9 @@ export function NoTemplatesMessage({
       />
     );
   }
-  if (!hasSynced && isSyncing) return <LoadingSkeleton accessibilityLabel="Loading templates" />;
+  if (!hasSynced && isSyncing) {
+    return <LoadingSkeleton accessibilityLabel="Loading templates" isInline />;
+  }
   if (!hasSynced && (failure || !isOnline)) {
     return (
       <RetryMessage

@@ -134,7 +134,7 @@ export function TemplateList({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
-  listWithoutFilters: { paddingTop: spaceScale.lg },
+  listWithoutFilters: { flexGrow: 1, paddingTop: spaceScale.lg },
   // The empty last child turns the gap into a bottom margin only when a notice is shown.
   notices: { gap: spaceScale.md },
 });

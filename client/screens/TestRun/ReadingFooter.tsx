@@ -57,6 +57,6 @@ export function ReadingFooter({
 const styles = StyleSheet.create({
   footer: { marginBottom: -spaceScale.md },
   row: { flexDirection: "row", alignItems: "center", gap: spaceScale.xs },
-  links: { flex: 1, flexDirection: "row", gap: spaceScale.md },
+  links: { flex: 1, flexDirection: "row", gap: spaceScale.lg },
   link: { flexShrink: 1 },
 });

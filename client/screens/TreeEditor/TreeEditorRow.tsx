@@ -91,6 +91,7 @@ export const TreeEditorRow = memo(function TreeEditorRow({
       </RowPressable>
       <IconButton
         icon="more-horizontal"
+        color="textMuted"
         accessibilityLabel={`Actions for ${getNodeTitle(node)}`}
         onPress={() => onOpenMenu(node)}
       />
