@@ -11,6 +11,8 @@ import { RowPressable } from "./RowPressable";
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Drawn beside the title, which leaves the subtitle the full width. */
+  titleChip?: ReactNode;
   icon?: IconName;
   iconTone?: Tone;
   leading?: ReactNode;
@@ -30,6 +32,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  titleChip,
   icon,
   iconTone,
   leading,
@@ -46,9 +49,17 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : iconTone} />}
       <View style={styles.titles}>
-        <AppText variant="bodyStrong" color={isDestructive ? "danger" : "text"} numberOfLines={2}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="bodyStrong"
+            color={isDestructive ? "danger" : "text"}
+            numberOfLines={2}
+            style={styles.titles}
+          >
+            {title}
+          </AppText>
+          {titleChip}
+        </View>
         {subtitle ? (
           <AppText variant="secondary" color="textMuted">
             {subtitle}
@@ -93,6 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titles: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spaceScale.sm },
   value: { maxWidth: "50%" },
   disabled: { opacity: DISABLED_OPACITY },
 });

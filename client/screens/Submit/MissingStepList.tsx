@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { AppText, InlineNotice, ListRow, useThemeTokens } from "@/components";
+import { AppText, CardSegment, InlineNotice, ListRow } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
 import { getNodePath, getNodeTitle } from "@/domain/nodeNames";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { STEP_INPUT_ICONS } from "@/screens/TemplateEditor/stepPresentation";
 import { selectTree } from "@/store/openProject/selectors";
 import type { MissingSteps } from "@/store/openProject/treeQueries";
 
@@ -17,7 +18,6 @@ interface MissingStepListProps {
 
 export function MissingStepList({ projectId, missingSteps }: MissingStepListProps) {
   const navigation = useNavigation();
-  const { colors } = useThemeTokens();
   const tree = useAppSelector(selectTree);
   const { steps, totalCount } = missingSteps;
 
@@ -25,19 +25,19 @@ export function MissingStepList({ projectId, missingSteps }: MissingStepListProp
     <FlashList
       data={steps}
       keyExtractor={({ node, step }) => `${node.id}:${step.step_key}`}
+      contentContainerStyle={styles.list}
       ListHeaderComponent={
         <InlineNotice
-          tone="danger"
+          tone="warning"
           title={`${formatCount(totalCount, "required step")} still open`}
           message="Answer each one, or mark it N/A, before you submit."
-          style={styles.margin}
+          style={styles.notice}
         />
       }
-      renderItem={({ item: { node, step } }) => (
-        <View style={[styles.row, { backgroundColor: colors.card, borderColor: colors.divider }]}>
+      renderItem={({ item: { node, step }, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === steps.length - 1}>
           <ListRow
-            icon="alert-circle"
-            iconTone="danger"
+            icon={STEP_INPUT_ICONS[step.input]}
             title={`${getNodeTitle(node)} · ${step.label}`}
             subtitle={getNodePath(tree, node.id)}
             onPress={() =>
@@ -48,11 +48,11 @@ export function MissingStepList({ projectId, missingSteps }: MissingStepListProp
               })
             }
           />
-        </View>
+        </CardSegment>
       )}
       ListFooterComponent={
         totalCount > steps.length ? (
-          <AppText variant="secondary" color="textMuted" align="center" style={styles.margin}>
+          <AppText variant="secondary" color="textMuted" align="center" style={styles.remainder}>
             The other {totalCount - steps.length} appear as you answer these.
           </AppText>
         ) : null
@@ -62,6 +62,7 @@ export function MissingStepList({ projectId, missingSteps }: MissingStepListProp
 }
 
 const styles = StyleSheet.create({
-  margin: { margin: spaceScale.lg },
-  row: { borderBottomWidth: 1 },
+  list: { padding: spaceScale.lg },
+  notice: { marginBottom: spaceScale.md },
+  remainder: { marginTop: spaceScale.lg },
 });

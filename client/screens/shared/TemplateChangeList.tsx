@@ -1,13 +1,6 @@
-import { Fragment } from "react";
+import { View } from "react-native";
 
-import {
-  DividerLine,
-  ListRow,
-  SectionHeading,
-  StatusChip,
-  SurfaceCard,
-  type IconName,
-} from "@/components";
+import { CardSegment, ListRow, SectionHeading, StatusChip, type IconName } from "@/components";
 import type { Tone } from "@/constants";
 import { computePlanChanges, type StepChange } from "@/domain/planChanges";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
@@ -36,24 +29,31 @@ export function TemplateChangeList({ update: { current, next } }: TemplateChange
         title={next.template_name}
         detail={`Version ${current.number} to ${next.number}`}
       />
-      <SurfaceCard isFlush>
-        {changes.length === 0 && <ListRow icon="check" title="No steps changed" />}
+      <View>
+        {changes.length === 0 && (
+          <CardSegment isFirst isLast>
+            <ListRow icon="check" title="No steps changed" />
+          </CardSegment>
+        )}
         {changes.map((change, index) => {
           const { label, icon, tone } = CHANGE_STYLES[change.kind];
           return (
-            <Fragment key={change.step.id}>
-              {index > 0 && <DividerLine />}
+            <CardSegment
+              key={change.step.id}
+              isFirst={index === 0}
+              isLast={index === changes.length - 1}
+            >
               <ListRow
                 icon={icon}
                 iconTone={tone}
                 title={change.step.label}
                 subtitle={describeStepChange(change, locale)}
-                trailing={<StatusChip label={label} tone={tone} />}
+                titleChip={<StatusChip label={label} tone={tone} />}
               />
-            </Fragment>
+            </CardSegment>
           );
         })}
-      </SurfaceCard>
+      </View>
     </>
   );
 }

@@ -41,9 +41,9 @@ export function describeStepChange(change: StepChange, locale: NumberLocale): st
     case "added":
       return `${describeInput(change.step)}${change.step.required ? ", required" : ""}.`;
     case "removed":
-      return "Its answers are kept, and stay in Review.";
+      return "Its answers stay in Review.";
     case "replaced":
-      return `Now ${describeInput(change.step)} (was ${describeInput(change.previousStep)}). It starts blank; earlier answers stay in Review.`;
+      return `${describeInput(change.step)} (was ${describeInput(change.previousStep)}). Earlier answers stay in Review.`;
     case "changed": {
       const descriptions = describeProperties(change.previousStep, change.step, locale);
       return change.properties.map((property) => descriptions[property]).join(" ");
