@@ -16,7 +16,7 @@ export function ConnectivityNotice({ isOnline, message }: ConnectivityNoticeProp
   if (isOnline) return null;
   if (message) {
     return (
-      <InlineNotice tone="warning" icon="cloud-off" title="You're offline" message={message} />
+      <InlineNotice tone="warning" icon="cloud-off" title="You’re offline" message={message} />
     );
   }
   return (

@@ -96,7 +96,7 @@ test("team", async ({ organisation, author, openDevice }) => {
   await device.openTab("Settings");
   await device.captureScreen("settings-author");
   await page.getByRole("button", { name: /^Team/ }).click();
-  await expect(page.getByText("It's just you so far")).toBeVisible();
+  await expect(page.getByText("It’s just you so far")).toBeVisible();
   await device.captureScreen("team-empty");
 
   await createTeam(organisation);

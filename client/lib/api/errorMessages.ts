@@ -21,7 +21,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   template_not_on_device: "This template is not on this device yet. Sync, then try again.",
   template_version_conflict: "Someone else saved a newer version of this template.",
 
-  invalid_status_change: "The project's status has changed, so this is no longer possible.",
+  invalid_status_change: "The project’s status has changed, so this is no longer possible.",
   plan_update_required: "The test plan has changed. Apply the update, then submit again.",
   project_changed: "New results have arrived. Review them first.",
   project_complete: "The project is complete. Ask a plan author to reopen it.",
@@ -48,7 +48,7 @@ const ERROR_MESSAGES: Record<string, string> = {
 };
 
 const KIND_MESSAGES: Record<Failure["kind"], string> = {
-  offline: "Can't reach the server. Check your connection and try again.",
+  offline: "Can’t reach the server. Check your connection and try again.",
   timeout: "The server took too long to answer. Try again.",
   aborted: "This was stopped before it finished.",
   unexpected_reply: "This network did not reach the server. It may need a Wi-Fi sign-in.",

@@ -127,7 +127,7 @@ export function AssignScreen({ navigation, route }: AppScreenProps<"Assign">) {
       {!candidates && !loadError && <LoadingSkeleton accessibilityLabel="Loading the team" />}
       {!candidates && loadError && (
         <RetryMessage
-          title={isOnline ? "The team didn't load" : "Connect to assign"}
+          title={isOnline ? "The team didn’t load" : "Connect to assign"}
           message={describeError(loadError)}
           isOffline={!isOnline}
           isRetrying={team.isFetching || assignees.isFetching}

@@ -29,7 +29,7 @@ export function ReadingHistory({ projectId, nodeId, step }: ReadingHistoryProps)
     return error ? (
       <InlineNotice
         tone="warning"
-        title="The history didn't load"
+        title="The history didn’t load"
         message={describeError(error)}
         action={{ label: "Try again", onPress: refetch }}
       />
@@ -87,7 +87,7 @@ function RevisionDetails({ projectId, step, revision, nextRevision }: RevisionDe
         </AppText>
       ))}
       <AppText variant="caption" weight="regular" color="textMuted">
-        {`${describeEntry(revision)} · synced ${formatDateTime(revision.received_at)}`}
+        {`${describeEntry(revision)}\nSynced ${formatDateTime(revision.received_at)}`}
       </AppText>
       <ResponseMarks marks={marks} />
       {removedPhotoIds.length > 0 && (

@@ -35,7 +35,7 @@ interface ReadingSheetProps {
 export function ReadingSheet({ projectId, item, reading, onClose }: ReadingSheetProps) {
   const { step, response } = reading;
   const title = `${getItemTitle(item)} · ${step.label}`;
-  const location = [item.group?.title, item.parent_label].filter(Boolean).join(" / ");
+  const location = [item.group?.title, item.parent_label].filter(Boolean).join(" › ");
   const version = response?.other_version;
   const awaitedPhotos = response?.photos.filter((photo) => !photo.uploaded) ?? [];
 

@@ -68,7 +68,7 @@ describe("a reading in Review", () => {
     const { stubRoute } = await renderReading({});
     stubRoute(HISTORY_ROUTE, {}, 503);
     await pressButton(/^SD-1/);
-    await screen.findByText("The history didn't load");
+    await screen.findByText("The history didn’t load");
     stubRoute(HISTORY_ROUTE, { revisions: [buildRevision({ value_num: 395 })] });
     await pressButton("Try again");
     expect(await screen.findByText("395 CFM")).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe("the list of Review", () => {
       if (!isReachable) throw new TypeError("Network request failed");
       return { items: [buildReviewItem("SD-1")] };
     });
-    await screen.findByText("The readings didn't load");
+    await screen.findByText("The readings didn’t load");
     isReachable = true;
     await pressButton("Try again");
     expect(await findRow(/^SD-1/)).toBeOnTheScreen();

@@ -50,7 +50,7 @@ export function ReviewScreen({ navigation, route }: AppScreenProps<"Review">) {
     if (!error) return <LoadingSkeleton accessibilityLabel="Loading the readings" />;
     return (
       <RetryMessage
-        title={isOnline ? "The readings didn't load" : "Connect to review"}
+        title={isOnline ? "The readings didn’t load" : "Connect to review"}
         message={isOnline ? describeError(error) : "Review shows what is on the server."}
         isOffline={!isOnline}
         isRetrying={isFetching}
@@ -66,7 +66,7 @@ export function ReviewScreen({ navigation, route }: AppScreenProps<"Review">) {
     return error && !isFetching ? (
       <InlineNotice
         tone="warning"
-        message="The next readings didn't load."
+        message="The next readings didn’t load."
         action={{ label: "Load more", onPress: fetchNextPage }}
         style={styles.listFooter}
       />

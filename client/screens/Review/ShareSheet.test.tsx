@@ -59,7 +59,7 @@ describe("sharing a report", () => {
 
   test("asks first when the PDF could not print some characters", async () => {
     const { adapters } = await requestPdf({ has_unprintable_text: true });
-    await screen.findByText("Some characters can't be printed", {}, POLL_TIMEOUT);
+    await screen.findByText("Some characters can’t be printed", {}, POLL_TIMEOUT);
     expect(adapters.documents.sharedFiles).toEqual([]);
   });
 });

@@ -59,7 +59,7 @@ export function ShareSheet({ project, onClose }: ShareSheetProps) {
     const isConfirmed =
       !report.has_unprintable_text ||
       (await confirm({
-        title: "Some characters can't be printed",
+        title: "Some characters can’t be printed",
         message:
           "The PDF has a mark in place of each emoji and each character of a script that it cannot print, such as Chinese or Arabic. The workbook has the full text.",
         confirmLabel: "Share anyway",

@@ -89,7 +89,7 @@ export const REVIEW_FILTERS: Record<ReviewFilter, FilterDefinition> = {
     emptyMessage: {
       icon: "trash-2",
       title: "No deleted equipment",
-      message: "Whatever is deleted from the tree appears here, where you can restore it.",
+      message: "Deleted equipment appears here, where you can restore it.",
     },
   },
 };

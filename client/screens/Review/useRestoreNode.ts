@@ -10,7 +10,7 @@ export function useRestoreNode(projectId: string): (group: ReviewGroup) => Promi
   return async ({ node_id: nodeId, title }) => {
     const isConfirmed = await confirm({
       title: `Restore ${title}?`,
-      message: "It goes back into the tree with its items, and their answers count again.",
+      message: "It goes back into the project with its items, and their answers count again.",
       confirmLabel: "Restore",
       icon: "rotate-ccw",
     });

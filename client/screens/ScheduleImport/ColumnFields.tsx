@@ -87,7 +87,7 @@ export function ColumnFields({ preview, isCurrent, options, onChangeOptions }: C
         )}
         <LabeledTextField
           label="Put rows without a parent under"
-          placeholder="The top level"
+          placeholder="Top of the project"
           hint="The tag of a system or of equipment."
           autoCapitalize="characters"
           autoCorrect={false}

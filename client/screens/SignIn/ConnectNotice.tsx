@@ -11,7 +11,7 @@ export function ConnectNotice({ isVisible }: ConnectNoticeProps) {
       tone="warning"
       icon="cloud-off"
       title="Connect to sign in"
-      message="Plenum can't reach the server. Once you are signed in, it works offline."
+      message="Plenum can’t reach the server. Once you are signed in, it works offline."
     />
   );
 }

@@ -41,7 +41,7 @@ export function EmailForm({ initialEmail, isRenewal, onCodeSent }: EmailFormProp
         <AppText color="textMuted">
           {isRenewal
             ? "Your work is safe on this device, and syncs once you sign in."
-            : "We'll e-mail you a six-digit code. There is no password."}
+            : "We’ll e-mail you a six-digit code. There is no password."}
         </AppText>
       </View>
       <ConnectNotice isVisible={request.needsConnection} />

@@ -15,7 +15,7 @@ const EDITABLE_TEXT = {
 };
 const READ_ONLY_TEXT = {
   title: "Read-only",
-  detail: "This project is submitted or complete, so its readings can’t be changed.",
+  detail: "Readings are locked once a project is submitted.",
 };
 
 export function IdlePanel({ isReadOnly, onBalance, onFill }: IdlePanelProps) {

@@ -146,7 +146,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
             <EmptyListMessage
               icon="check-square"
               title="No readings in this template"
-              message={`${tab.version.template_name} has no number steps. Open its items from the equipment tree.`}
+              message={`${tab.version.template_name} has no number steps. Open its items from the equipment list.`}
             />
           )}
         </View>

@@ -48,7 +48,7 @@ function SummarySheetContent({ route, navigation }: SummarySheetScreenProps) {
     >
       <EmptyListMessage
         icon={root ? "grid" : "trash-2"}
-        title={root ? "Nothing to summarise yet" : "This equipment was deleted"}
+        title={root ? "Nothing to test yet" : "This equipment was deleted"}
         message={
           root
             ? `Equipment under ${root.name} appears here once an author attaches a template to it.`

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppIcon, AppText, DeviationText, SpringPressable, useThemeTokens } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
 import { formatNumber } from "@/domain/numberFormat";
-import { formatTimeWithDay } from "@/domain/timeFormat";
+import { formatDateTime } from "@/domain/timeFormat";
 import { evaluateReading, getDesignValue } from "@/domain/tolerance";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import type { ConflictSide, ResponseConflict } from "@/lib/database";
@@ -35,7 +35,7 @@ export function ConflictVersion({
   const { item, serverCopy, serverUserName, node, step } = conflict;
   const response = side === "device" ? item.payload : serverCopy;
   const userName = response.entered_by === item.payload.entered_by ? "You" : serverUserName;
-  const byline = [userName ?? "A teammate", formatTimeWithDay(response.entered_at)];
+  const byline = [userName ?? "A teammate", formatDateTime(response.entered_at)];
   const value =
     describeValue(response, step, locale) ?? (step?.input === "photo" ? null : "No value");
   const details = describeDetails(response, step, locale);

@@ -44,7 +44,7 @@ describe("states", () => {
 
   test("does not claim to be up to date while offline", async () => {
     await act(async () => app.adapters.connectivity.setOnline(false));
-    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+    expect(screen.getByText("You’re offline")).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "Nothing to send" })).toBeOnTheScreen();
   });
 

@@ -8,7 +8,7 @@ import type { DescribedSyncItem, NodePayload, ProjectSyncQueue, SyncEntity } fro
 const ENTITY_NOUNS: [SyncEntity, string][] = [
   ["response", "reading"],
   ["photo", "photo"],
-  ["node", "tree change"],
+  ["node", "equipment change"],
 ];
 
 /** "11 readings · 2 photos" */

@@ -60,7 +60,7 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
     const isConfirmed = await confirm({
       title: `Deactivate ${member.display_name}?`,
       message:
-        "They are signed out at once, and work still on their phone can't sync unless you reactivate them. Their synced readings stay.",
+        "They are signed out at once, and work still on their phone can’t sync unless you reactivate them. Their synced readings stay.",
       confirmLabel: "Deactivate",
       icon: "user-x",
       isDestructive: true,
@@ -136,7 +136,7 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
           tone="neutral"
           icon="user-x"
           title="Deactivated"
-          message="They can't sign in or sync. Reactivating restores their role and assignments."
+          message="They can’t sign in or sync. Reactivating restores their role and assignments."
         />
       )}
     </BottomSheet>

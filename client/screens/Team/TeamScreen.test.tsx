@@ -69,7 +69,7 @@ describe("Team", () => {
     const { server, navigate } = await renderOutletProject("author");
     const restoreRoute = server.intercept("GET /team", () => createJsonResponse({}, 503));
     await navigate("Team");
-    await screen.findByText("The team didn't load");
+    await screen.findByText("The team didn’t load");
     restoreRoute();
     await pressButton("Try again");
     expect(await screen.findByText("Sam Okafor")).toBeOnTheScreen();

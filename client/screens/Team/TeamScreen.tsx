@@ -39,7 +39,7 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
     if (!error) return <LoadingSkeleton accessibilityLabel="Loading the team" />;
     return (
       <RetryMessage
-        title={isOnline ? "The team didn't load" : "Connect to manage the team"}
+        title={isOnline ? "The team didn’t load" : "Connect to manage the team"}
         message={describeError(error)}
         isOffline={!isOnline}
         isRetrying={isFetching}
@@ -70,7 +70,7 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
             {members.length === 1 && (
               <InlineNotice
                 icon="users"
-                title="It's just you so far"
+                title="It’s just you so far"
                 message="Invite your technicians, then assign projects to them."
               />
             )}

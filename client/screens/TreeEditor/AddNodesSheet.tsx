@@ -52,7 +52,7 @@ export function AddNodesSheet({ parents, onClose }: AddNodesSheetProps) {
 
   return (
     <NodeFormSheet
-      title="Add to the tree"
+      title="Add to the project"
       subtitle={describeDestination(parents)}
       sections={["kind", "label", "range", "template"]}
       kinds={kinds}

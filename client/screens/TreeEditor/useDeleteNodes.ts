@@ -17,8 +17,8 @@ function describeLoss(descendantCount: number, responseCount: number): string {
       : "";
   const responses =
     responseCount > 0
-      ? `${formatCount(responseCount, "response")} will leave the totals and the report.`
-      : "This device holds no responses for it.";
+      ? `${formatCount(responseCount, "answer")} will leave the totals and the report.`
+      : "This device holds no answers for it.";
   return `${descendants}${responses} You can restore it from Review.`;
 }
 

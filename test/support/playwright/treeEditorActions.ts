@@ -12,9 +12,9 @@ export interface NodeFormInput {
   airflow?: string;
 }
 
-/** Fills the open "Add to the tree" sheet and saves it. */
+/** Fills the open "Add to the project" sheet and saves it. */
 export async function submitAddForm(page: Page, input: NodeFormInput) {
-  const sheet = page.getByRole("dialog", { name: "Add to the tree" });
+  const sheet = page.getByRole("dialog", { name: "Add to the project" });
   if (input.kind) await sheet.getByRole("radio", { name: input.kind }).click();
   await sheet.getByRole("textbox", { name: "Name" }).fill(input.name ?? "");
   await sheet.getByRole("textbox", { name: "Tag", exact: true }).fill(input.tag ?? "");
