@@ -1,4 +1,5 @@
 import type { Project, ProjectStatus, WorkType } from "@/domain/entities";
+import { createSearchMatcher } from "@/domain/search";
 
 export interface ProjectFilters {
   searchText: string;
@@ -25,13 +26,13 @@ export function filterProjects<Item extends Project>(
   projects: Item[],
   filters: ProjectFilters,
 ): Item[] {
-  const searchText = filters.searchText.trim().toLowerCase();
+  const matchesSearch = createSearchMatcher(filters.searchText);
   return projects
     .filter(
       (project) =>
         (filters.workType === null || project.work_type === filters.workType) &&
         (filters.status === null || project.status === filters.status) &&
-        `${project.name} ${project.site}`.toLowerCase().includes(searchText),
+        matchesSearch(`${project.name} ${project.site}`),
     )
     .sort(compareProjects);
 }

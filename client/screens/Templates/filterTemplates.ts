@@ -1,5 +1,6 @@
 import type { WorkType } from "@/domain/entities";
 import type { CatalogueTemplate } from "@/lib/database";
+import { createSearchMatcher } from "@/domain/search";
 
 export interface TemplateFilters {
   searchText: string;
@@ -18,13 +19,13 @@ export function filterTemplates(
   templates: CatalogueTemplate[],
   filters: TemplateFilters,
 ): CatalogueTemplate[] {
-  const searchText = filters.searchText.trim().toLowerCase();
+  const matchesSearch = createSearchMatcher(filters.searchText);
   return templates
     .filter(
       (template) =>
         template.archived === filters.showsArchived &&
         (filters.workType === null || template.work_type === filters.workType) &&
-        template.name.toLowerCase().includes(searchText),
+        matchesSearch(template.name),
     )
     .sort((left, right) => left.name.localeCompare(right.name));
 }

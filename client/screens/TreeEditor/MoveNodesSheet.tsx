@@ -13,6 +13,7 @@ import { selectTree } from "@/store/openProject/selectors";
 import { moveNodes } from "@/store/openProject/treeEditThunks";
 
 import { describeNodes, NODE_KIND_ICONS } from "./nodePresentation";
+import { createSearchMatcher } from "@/domain/search";
 
 const TOP_LEVEL_TITLE = "Top of the project";
 
@@ -49,8 +50,9 @@ export function MoveNodesSheet({ nodes, onClose }: MoveNodesSheetProps) {
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState("");
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const matchesSearch = createSearchMatcher(searchText);
   const destinations = findDestinations(tree, nodes).filter((parent) =>
-    getDestinationTitle(parent).toLowerCase().includes(searchText.trim().toLowerCase()),
+    matchesSearch(getDestinationTitle(parent)),
   );
 
   function handleMove(parent: EquipmentNode | null) {
