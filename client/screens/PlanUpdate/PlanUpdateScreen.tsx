@@ -22,11 +22,13 @@ import { selectProject } from "@/store/projects/projectsSlice";
 import { confirmPlanUpdates, loadPlanUpdates } from "@/store/projects/statusThunks";
 
 import { TemplateChangeList } from "../shared/TemplateChangeList";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpdate">) {
   const { projectId } = route.params;
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const showError = useErrorToast();
   const projectName = useAppSelector((state) => selectProject(state, projectId)?.name);
   const query = useMemo(() => loadPlanUpdates(projectId), [projectId]);
   const { data: updates, failure, reload } = useDeviceQuery(query);
@@ -40,7 +42,7 @@ export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpda
       showToast({ tone: "success", message: "Plan updated" });
     } catch (error) {
       setIsUpdating(false);
-      showToast({ tone: "danger", message: describeError(error) });
+      showError(error);
     }
   }
 

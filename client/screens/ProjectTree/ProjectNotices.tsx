@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { InlineNotice, useToast } from "@/components";
+import { InlineNotice } from "@/components";
 import { spaceScale } from "@/constants";
-import { useAppDispatch } from "@/hooks/useAppStore";
-import { describeError, describeErrorCode } from "@/lib/api/errorMessages";
+import { describeErrorCode } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
 import { cancelQueuedSubmit, clearSubmitRefusal } from "@/store/projects/statusThunks";
-import type { AppThunk } from "@/store/types";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 type Notice = ComponentProps<typeof InlineNotice>;
 
@@ -41,15 +40,8 @@ function getStatusNotice(project: DeviceProject): Notice | false {
 
 export function ProjectNotices({ project }: ProjectNoticesProps) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const dispatchAndReport = useReportingDispatch();
   const projectId = project.id;
-
-  function runChange(change: AppThunk): void {
-    dispatch(change).catch((error: unknown) =>
-      showToast({ tone: "danger", message: describeError(error) }),
-    );
-  }
 
   const candidates: (Notice | false | null)[] = [
     project.is_submit_queued && {
@@ -60,14 +52,14 @@ export function ProjectNotices({ project }: ProjectNoticesProps) {
       action: {
         label: "Cancel",
         accessibilityLabel: "Cancel Submit",
-        onPress: () => runChange(cancelQueuedSubmit(projectId)),
+        onPress: () => dispatchAndReport(cancelQueuedSubmit(projectId)),
       },
     },
     project.submit_refusal && {
       tone: "danger",
       title: "Not submitted",
       message: describeErrorCode(project.submit_refusal.code),
-      action: { label: "OK", onPress: () => runChange(clearSubmitRefusal(projectId)) },
+      action: { label: "OK", onPress: () => dispatchAndReport(clearSubmitRefusal(projectId)) },
     },
     getStatusNotice(project),
     project.has_plan_update && {

@@ -39,7 +39,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
   const isOnline = useAppSelector(selectIsOnline);
   const projects = useFocusedSelector(selectProjects);
   const [filters, setFilters] = useState(EMPTY_PROJECT_FILTERS);
-  const { isRefreshing, refresh } = useManualRefresh();
+  const { isRefreshing, handleRefresh } = useManualRefresh();
   const hasProjects = projects.length > 0;
 
   const header = (
@@ -102,7 +102,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectListItem project={item} />}
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={handleRefresh}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -119,7 +119,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
           <NoProjectsMessage
             isFiltered={hasProjects}
             onClearFilters={() => setFilters(EMPTY_PROJECT_FILTERS)}
-            onRefresh={refresh}
+            onRefresh={handleRefresh}
           />
         }
       />

@@ -11,13 +11,13 @@ import {
 import { formatCount } from "@/domain/countFormat";
 import { formatNumber } from "@/domain/numberFormat";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { describeError } from "@/lib/api/errorMessages";
 import {
   useCompleteProjectMutation,
   useReopenProjectMutation,
   type ReviewCounts,
   type ReviewPage,
 } from "@/store/review/reviewApi";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 interface ReviewActionsProps {
   page: ReviewPage;
@@ -43,11 +43,13 @@ export function ReviewActions({
 }: ReviewActionsProps) {
   const confirm = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [completeProject, { isLoading: isCompleting }] = useCompleteProjectMutation();
   const [reopenProject, { isLoading: isReopening }] = useReopenProjectMutation();
 
   function showOutcome(error: unknown, message: string) {
-    showToast(error ? { message: describeError(error), tone: "danger" } : { message });
+    if (error) showError(error);
+    else showToast({ message });
   }
 
   async function handleComplete() {

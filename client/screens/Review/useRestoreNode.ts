@@ -1,10 +1,11 @@
 import { useConfirmation, useToast } from "@/components";
-import { describeError } from "@/lib/api/errorMessages";
 import { useRestoreNodeMutation, type ReviewGroup } from "@/store/review/reviewApi";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function useRestoreNode(projectId: string): (group: ReviewGroup) => Promise<void> {
   const confirm = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [restoreNode] = useRestoreNodeMutation();
 
   return async ({ node_id: nodeId, title }) => {
@@ -16,8 +17,7 @@ export function useRestoreNode(projectId: string): (group: ReviewGroup) => Promi
     });
     if (!isConfirmed) return;
     const { error } = await restoreNode({ projectId, nodeId });
-    showToast(
-      error ? { message: describeError(error), tone: "danger" } : { message: `Restored ${title}` },
-    );
+    if (error) showError(error);
+    else showToast({ message: `Restored ${title}` });
   };
 }

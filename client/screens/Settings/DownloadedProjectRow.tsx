@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { IconButton, ListRow, useConfirmation, useToast } from "@/components";
 import { formatByteCount, formatCount } from "@/domain/countFormat";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { describeError } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
 import { removeDownload } from "@/store/projects/projectThunks";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 interface DownloadedProjectRowProps {
   project: DeviceProject;
@@ -22,6 +22,7 @@ export function DownloadedProjectRow({ project, byteCount }: DownloadedProjectRo
   const dispatch = useAppDispatch();
   const confirm = useConfirmation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const isBlocked = project.unsynced_count > 0;
   const sizePrefix = byteCount === undefined ? "" : `${formatByteCount(byteCount)} · `;
 
@@ -46,7 +47,7 @@ export function DownloadedProjectRow({ project, byteCount }: DownloadedProjectRo
     if (!isConfirmed) return;
     await dispatch(removeDownload(project.id)).then(
       () => showToast({ message: "Removed from this device" }),
-      (error: unknown) => showToast({ message: describeError(error), tone: "danger" }),
+      showError,
     );
   }
 

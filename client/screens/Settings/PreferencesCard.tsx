@@ -7,12 +7,11 @@ import {
   SegmentedControl,
   SurfaceCard,
   SwitchRow,
-  useToast,
 } from "@/components";
 import { spaceScale } from "@/constants";
-import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { describeError } from "@/lib/api/errorMessages";
+import { useAppSelector } from "@/hooks/useAppStore";
 import { savePreferences, selectPreferences, type Preferences } from "@/store/preferences";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 const APPEARANCE_OPTIONS = createSelectOptions<Preferences["appearance"]>({
   system: "System",
@@ -21,14 +20,11 @@ const APPEARANCE_OPTIONS = createSelectOptions<Preferences["appearance"]>({
 });
 
 export function PreferencesCard() {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const dispatchAndReport = useReportingDispatch();
   const { appearance, isAutomaticSyncEnabled } = useAppSelector(selectPreferences);
 
   function handleChange(changes: Partial<Preferences>) {
-    dispatch(savePreferences(changes)).catch((error: unknown) =>
-      showToast({ message: describeError(error), tone: "danger" }),
-    );
+    void dispatchAndReport(savePreferences(changes));
   }
 
   return (

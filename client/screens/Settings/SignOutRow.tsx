@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { ListRow, useConfirmation, useToast, type ConfirmationOptions } from "@/components";
+import { ListRow, useConfirmation, type ConfirmationOptions } from "@/components";
 import { formatCount } from "@/domain/countFormat";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { describeError } from "@/lib/api/errorMessages";
 import { countUnsyncedData, signOut, type UnsyncedData } from "@/store/session/sessionThunks";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 function buildConfirmation({ changeCount, draftCount }: UnsyncedData): ConfirmationOptions {
   if (changeCount + draftCount === 0) {
@@ -30,7 +30,7 @@ function buildConfirmation({ changeCount, draftCount }: UnsyncedData): Confirmat
 export function SignOutRow() {
   const dispatch = useAppDispatch();
   const confirm = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmAndSignOut() {
@@ -43,7 +43,7 @@ export function SignOutRow() {
   function handlePress() {
     confirmAndSignOut().catch((error: unknown) => {
       setIsSigningOut(false);
-      showToast({ message: describeError(error), tone: "danger" });
+      showError(error);
     });
   }
 

@@ -14,7 +14,6 @@ import {
   ScreenLayout,
   StatTile,
   SurfaceCard,
-  useToast,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
@@ -30,6 +29,7 @@ import { submitProject } from "@/store/projects/statusThunks";
 
 import { MissingStepList } from "./MissingStepList";
 import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function SubmitScreen({ route }: AppScreenProps<"Submit">) {
   const { projectId } = route.params;
@@ -45,7 +45,7 @@ export function SubmitScreen({ route }: AppScreenProps<"Submit">) {
 function SubmitCheck({ project }: { project: DeviceProject }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { data: missingSteps, failure, reload } = useFocusedDeviceQuery(loadMissingSteps);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isReady = missingSteps?.totalCount === 0 && !project.has_plan_update;
@@ -57,7 +57,7 @@ function SubmitCheck({ project }: { project: DeviceProject }) {
       navigation.goBack();
     } catch (error) {
       setIsSubmitting(false);
-      showToast({ tone: "danger", message: describeError(error) });
+      showError(error);
     }
   }
 

@@ -12,7 +12,7 @@ import { pickConflict } from "@/store/sync/queueThunks";
 import { ConflictVersion } from "./ConflictVersion";
 import { describeDetails, describeTarget, describeValue } from "./describeSyncItems";
 import { PhotoChoiceSheet } from "./PhotoChoiceSheet";
-import { useQueueAction } from "./useQueueAction";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 const SIDES: ConflictSide[] = ["device", "server"];
 /** Text above this length needs the card's full width, and does not fit in a button. */
@@ -24,7 +24,7 @@ interface ConflictCardProps {
 }
 
 export function ConflictCard({ conflict }: ConflictCardProps) {
-  const runAction = useQueueAction();
+  const dispatchAndReport = useReportingDispatch();
   const locale = useNumberLocale();
   const [side, setSide] = useState<ConflictSide>("device");
   const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
@@ -50,7 +50,7 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
 
   function handlePick(photoIds?: string[]) {
     setIsChoosingPhotos(false);
-    void runAction(pickConflict({ conflict, side, photoIds }));
+    void dispatchAndReport(pickConflict({ conflict, side, photoIds }));
   }
 
   return (

@@ -9,7 +9,7 @@ import type { ProjectSyncQueue } from "@/lib/database";
 import { cancelQueuedSubmit } from "@/store/projects/statusThunks";
 
 import { countQueueItems } from "./queueRows";
-import { useQueueAction } from "./useQueueAction";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 interface ProjectQueueStatusProps {
   queue: ProjectSyncQueue;
@@ -18,7 +18,7 @@ interface ProjectQueueStatusProps {
 /** A project's pending changes and its Submit. */
 export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
   const navigation = useNavigation();
-  const runAction = useQueueAction();
+  const dispatchAndReport = useReportingDispatch();
   const { project } = queue;
   const projectId = project.id;
   const isSubmitHeld = project.conflict_count + project.failed_count > 0;
@@ -57,7 +57,7 @@ export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
           action={{
             label: "Cancel",
             accessibilityLabel: `Cancel Submit of ${project.name}`,
-            onPress: () => runAction(cancelQueuedSubmit(projectId)),
+            onPress: () => dispatchAndReport(cancelQueuedSubmit(projectId)),
           }}
           style={styles.block}
         />

@@ -16,7 +16,7 @@ import type { RefusedSyncItem, SyncEntity } from "@/lib/database";
 import { discardFailedItem, loadDependants, retryFailedItems } from "@/store/sync/queueThunks";
 
 import { describeChange, describeTarget, describeValue } from "./describeSyncItems";
-import { useQueueAction } from "./useQueueAction";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 const MAX_LISTED_CHANGES = 30;
 
@@ -48,7 +48,7 @@ function abbreviateList(lines: string[]): string[] {
 }
 
 export function RefusedItemCard({ refused }: RefusedItemCardProps) {
-  const runAction = useQueueAction();
+  const dispatchAndReport = useReportingDispatch();
   const confirm = useConfirmation();
   const locale = useNumberLocale();
   const { item, step } = refused;
@@ -57,7 +57,7 @@ export function RefusedItemCard({ refused }: RefusedItemCardProps) {
   const isFailed = item.state === "failed";
 
   async function handleDiscard() {
-    const dependants = await runAction(loadDependants(item));
+    const dependants = await dispatchAndReport(loadDependants(item));
     if (!dependants) return;
     const isSingle = dependants.length === 0;
     const isConfirmed = await confirm({
@@ -73,7 +73,7 @@ export function RefusedItemCard({ refused }: RefusedItemCardProps) {
       confirmLabel: "Discard",
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(discardFailedItem(item));
+    if (isConfirmed) await dispatchAndReport(discardFailedItem(item));
   }
 
   return (
@@ -108,7 +108,7 @@ export function RefusedItemCard({ refused }: RefusedItemCardProps) {
             variant="neutral"
             size="compact"
             icon="rotate-cw"
-            onPress={() => runAction(retryFailedItems(item.project_id, [item.id]))}
+            onPress={() => dispatchAndReport(retryFailedItems(item.project_id, [item.id]))}
             style={styles.fill}
           />
         </View>

@@ -7,14 +7,14 @@ import type { ProjectSyncQueue } from "@/lib/database";
 import { retryFailedItems } from "@/store/sync/queueThunks";
 
 import { countQueueItems, listFailedItems } from "./queueRows";
-import { useQueueAction } from "./useQueueAction";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 interface RetryAllNoticeProps {
   queue: ProjectSyncQueue;
 }
 
 export function RetryAllNotice({ queue }: RetryAllNoticeProps) {
-  const runAction = useQueueAction();
+  const dispatchAndReport = useReportingDispatch();
   const failedIds = listFailedItems(queue).map(({ item }) => item.id);
 
   return (
@@ -25,7 +25,7 @@ export function RetryAllNotice({ queue }: RetryAllNoticeProps) {
       action={{
         label: "Retry all",
         accessibilityLabel: `Retry all in ${queue.project.name}`,
-        onPress: () => runAction(retryFailedItems(queue.project.id, failedIds)),
+        onPress: () => dispatchAndReport(retryFailedItems(queue.project.id, failedIds)),
       }}
       style={styles.notice}
     />

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState } from "react";
 
-import { ActionMenuSheet, useToast } from "@/components";
+import { ActionMenuSheet } from "@/components";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { describeError } from "@/lib/api/errorMessages";
 import { removeTemplateDraft } from "@/store/templates/templateThunks";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 interface LeaveSheetProps {
   templateId: string | undefined;
@@ -16,7 +16,7 @@ interface LeaveSheetProps {
 export function LeaveSheet({ templateId, hasChanges, canKeepDraft }: LeaveSheetProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaveAction(data.action));
   if (!leaveAction) return null;
@@ -24,9 +24,7 @@ export function LeaveSheet({ templateId, hasChanges, canKeepDraft }: LeaveSheetP
   const handleLeave = () => navigation.dispatch(leaveAction);
   const handleClose = () => setLeaveAction(null);
   const handleDiscard = () =>
-    dispatch(removeTemplateDraft(templateId)).then(handleLeave, (error: unknown) =>
-      showToast({ tone: "danger", message: describeError(error) }),
-    );
+    dispatch(removeTemplateDraft(templateId)).then(handleLeave, showError);
 
   return (
     <ActionMenuSheet

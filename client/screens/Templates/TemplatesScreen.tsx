@@ -40,7 +40,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
   const isOnline = useAppSelector(selectIsOnline);
   const isFocused = useIsFocused();
   const { data: library, failure, reload } = useFocusedDeviceQuery(loadTemplateLibrary);
-  const { isRefreshing, refresh } = useManualRefresh();
+  const { isRefreshing, handleRefresh } = useManualRefresh();
   const [filters, setFilters] = useState(EMPTY_TEMPLATE_FILTERS);
   const templateCount = library?.templates.length ?? 0;
   const activeCount = library?.templates.filter((template) => !template.archived).length ?? 0;
@@ -126,12 +126,12 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
           library={library}
           filters={filters}
           isRefreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={handleRefresh}
           emptyMessage={
             <NoTemplatesMessage
               filters={filters}
               onClearFilters={handleClearFilters}
-              onRefresh={refresh}
+              onRefresh={handleRefresh}
             />
           }
         />

@@ -64,7 +64,7 @@ function TreeLevelEditor({ projectId, parentId }: AppRouteParams["TreeEditor"]) 
   const tree = useAppSelector(selectTree);
   const projectName = useAppSelector((state) => selectProject(state, projectId)?.name);
   const parent = parentId ? tree.entriesById.get(parentId)?.node : undefined;
-  const { entries, reorder } = useSiblingOrder(tree, parentId ?? null);
+  const { entries, moveSibling } = useSiblingOrder(tree, parentId ?? null);
   const panGesture = useReorderGesture();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
@@ -100,13 +100,13 @@ function TreeLevelEditor({ projectId, parentId }: AppRouteParams["TreeEditor"]) 
         label: "Move up",
         icon: "arrow-up",
         disabled: from === 0,
-        onPress: () => reorder({ from, to: from - 1 }),
+        onPress: () => moveSibling({ from, to: from - 1 }),
       },
       {
         label: "Move down",
         icon: "arrow-down",
         disabled: from === nodes.length - 1,
-        onPress: () => reorder({ from, to: from + 1 }),
+        onPress: () => moveSibling({ from, to: from + 1 }),
       },
     ];
   }
@@ -165,7 +165,7 @@ function TreeLevelEditor({ projectId, parentId }: AppRouteParams["TreeEditor"]) 
           keyExtractor={(entry) => entry.node.id}
           panGesture={panGesture}
           windowSize={5}
-          onReorder={reorder}
+          onReorder={moveSibling}
           renderItem={({ item }) => (
             <TreeEditorRow
               entry={item}

@@ -1,14 +1,14 @@
-import { useConfirmation, useToast } from "@/components";
+import { useConfirmation } from "@/components";
 import { formatCount } from "@/domain/countFormat";
 import type { EquipmentNode } from "@/domain/entities";
 import { getDescendants } from "@/domain/tree";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { describeError } from "@/lib/api/errorMessages";
 import { selectTree } from "@/store/openProject/selectors";
 import { deleteNodes } from "@/store/openProject/treeEditThunks";
 import { countResponsesUnder } from "@/store/openProject/treeQueries";
 
 import { describeNodes } from "./nodePresentation";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 function describeLoss(descendantCount: number, responseCount: number): string {
   const descendants =
@@ -27,7 +27,7 @@ export function useDeleteNodes(): (nodes: EquipmentNode[]) => void {
   const dispatch = useAppDispatch();
   const tree = useAppSelector(selectTree);
   const confirm = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   async function confirmAndDelete(nodes: EquipmentNode[]): Promise<void> {
     const nodeIds = nodes.map((node) => node.id);
@@ -42,8 +42,6 @@ export function useDeleteNodes(): (nodes: EquipmentNode[]) => void {
   }
 
   return (nodes) => {
-    confirmAndDelete(nodes).catch((error: unknown) =>
-      showToast({ tone: "danger", message: describeError(error) }),
-    );
+    confirmAndDelete(nodes).catch(showError);
   };
 }

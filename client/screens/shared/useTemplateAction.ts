@@ -1,10 +1,10 @@
 import { useToast } from "@/components";
-import { describeError } from "@/lib/api/errorMessages";
 import type { CatalogueTemplate } from "@/lib/database";
 import {
   useApplyTemplateActionMutation,
   type TemplateAction,
 } from "@/store/templates/templatesApi";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 const OUTCOME_MESSAGES: Record<TemplateAction, string> = {
   duplicate: "Template duplicated",
@@ -14,16 +14,14 @@ const OUTCOME_MESSAGES: Record<TemplateAction, string> = {
 
 export function useTemplateAction() {
   const showToast = useToast();
+  const showError = useErrorToast();
   const [applyAction, { isLoading, originalArgs }] = useApplyTemplateActionMutation();
 
   /** Reports the outcome in a toast. Resolves to the changed or new template, unless it failed. */
   async function runAction(template: CatalogueTemplate, action: TemplateAction) {
     const { data, error } = await applyAction({ templateId: template.id, action });
-    showToast(
-      data
-        ? { message: OUTCOME_MESSAGES[action] }
-        : { tone: "danger", message: describeError(error) },
-    );
+    if (error) showError(error);
+    else showToast({ message: OUTCOME_MESSAGES[action] });
     return data;
   }
 
