@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spaceScale, textStyles, type TextVariant, type Tone } from "@/constants";
 import type { NumberLocale, ReadingEvaluation, ToleranceVerdict } from "@/domain/entities";
 import { TOLERANCE_VERDICT_LABELS } from "@/domain/labels";
-import { formatDifference, formatPercent } from "@/domain/numberFormat";
+import { appendUnit, formatDifference, formatPercent } from "@/domain/numberFormat";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
@@ -27,7 +27,7 @@ interface DeviationProps {
 export function formatDeviation({ evaluation, locale, unit = "" }: DeviationProps): string | null {
   if (evaluation.percentOfDesign !== null) return formatPercent(evaluation.percentOfDesign, locale);
   if (evaluation.difference === null) return null;
-  return `${formatDifference(evaluation.difference, locale)} ${unit}`.trim();
+  return appendUnit(formatDifference(evaluation.difference, locale), unit);
 }
 
 function describeDeviation(text: string, verdict: ToleranceVerdict): string {

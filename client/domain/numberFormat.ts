@@ -36,6 +36,16 @@ export function formatQuantity(value: number, unit: string, locale: NumberLocale
   return appendUnit(formatNumber(value, locale), unit);
 }
 
+/** "430 of 500 CFM" */
+export function formatReadingOfDesign(
+  reading: number,
+  designValue: number,
+  unit: string,
+  locale: NumberLocale,
+): string {
+  return `${formatNumber(reading, locale)} of ${formatQuantity(designValue, unit, locale)}`;
+}
+
 export function appendUnit(numberText: string, unit: string): string {
   return unit === "" || unit === "%" ? numberText + unit : `${numberText} ${unit}`;
 }

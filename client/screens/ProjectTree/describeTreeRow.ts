@@ -1,6 +1,6 @@
 import type { EquipmentNode, ItemProgress, NumberLocale } from "@/domain/entities";
 import { getNodeDescription } from "@/domain/nodeNames";
-import { formatNumber, formatQuantity } from "@/domain/numberFormat";
+import { formatReadingOfDesign } from "@/domain/numberFormat";
 import type { Rollup } from "@/domain/treeRollups";
 
 export interface TreeRowSummary {
@@ -17,8 +17,7 @@ function joinParts(...parts: string[]): string {
 function describeItem(node: EquipmentNode, progress: ItemProgress, locale: NumberLocale): string {
   const reading = progress.primaryReading;
   if (reading && reading.value !== null && reading.designValue !== null) {
-    const design = formatQuantity(reading.designValue, reading.unit, locale);
-    return `${formatNumber(reading.value, locale)} of ${design}`;
+    return formatReadingOfDesign(reading.value, reading.designValue, reading.unit, locale);
   }
   const description = getNodeDescription(node);
   if (progress.isComplete) return description || "Done";

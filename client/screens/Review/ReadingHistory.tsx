@@ -80,7 +80,9 @@ function RevisionDetails({ projectId, step, revision, nextRevision }: RevisionDe
 
   return (
     <View style={styles.details}>
-      <AppText variant="bodyStrong">{describeRevisionValue(step, revision, locale)}</AppText>
+      <AppText variant="bodyStrong">
+        {describeRevisionValue(step, revision, locale) ?? "No value"}
+      </AppText>
       {lines.map((line, index) => (
         <AppText key={index} variant="secondary">
           {line}

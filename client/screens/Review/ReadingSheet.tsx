@@ -24,6 +24,7 @@ import {
   getEvaluation,
   getItemTitle,
 } from "./readingText";
+import { isNumericStep } from "@/domain/calculations";
 
 interface ReadingSheetProps {
   projectId: string;
@@ -106,7 +107,7 @@ function ReadingResult({ reading }: { reading: ReviewReading }) {
     initialValue !== null && `Initial ${formatQuantity(initialValue, step.unit, locale)}`,
     reading.is_missing && "This step is required",
   ].filter(Boolean);
-  const isNumber = text !== null && (step.input === "number" || step.input === "calculated");
+  const isNumber = text !== null && isNumericStep(step);
 
   return (
     <View style={styles.section}>

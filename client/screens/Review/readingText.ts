@@ -3,6 +3,7 @@ import type { NumberLocale, ReadingEvaluation, Step } from "@/domain/entities";
 import { formatNumber, formatQuantity } from "@/domain/numberFormat";
 import { formatDateTime } from "@/domain/timeFormat";
 import type { ReviewItem, ReviewReading, ReviewRevision } from "@/store/review/reviewApi";
+import { describeAnswer } from "@/domain/describeAnswer";
 
 export interface ReadingValue {
   /** Null if the step has no answer. */
@@ -21,31 +22,23 @@ export function getEvaluation({ evaluation }: ReviewReading): ReadingEvaluation 
   return { ...result, designValue, percentOfDesign };
 }
 
-/** The value that a revision holds, without its unit; null if it holds none. */
-function formatAnswer(step: Step, revision: ReviewRevision, locale: NumberLocale): string | null {
-  if (revision.na) return "N/A";
-  switch (step.input) {
-    case "number":
-      return revision.value_num === null ? null : formatNumber(revision.value_num, locale);
-    case "check":
-      return revision.value_num === null ? null : "Yes";
-    case "photo":
-      return revision.photos.length > 0 ? formatCount(revision.photos.length, "photo") : null;
-    default:
-      return revision.value_text || null;
-  }
-}
-
-export function describeRevisionValue(step: Step, revision: ReviewRevision, locale: NumberLocale) {
-  if (step.input === "number" && !revision.na && revision.value_num !== null) {
-    return formatQuantity(revision.value_num, step.unit, locale);
-  }
-  return formatAnswer(step, revision, locale) ?? "No value";
+/** Null if the revision holds no value. */
+export function describeRevisionValue(
+  step: Step,
+  revision: ReviewRevision,
+  locale: NumberLocale,
+): string | null {
+  const photoCount = step.input === "photo" ? revision.photos.length : 0;
+  return (
+    describeAnswer(revision, step, locale) ??
+    (photoCount > 0 ? formatCount(photoCount, "photo") : null)
+  );
 }
 
 export function describeReadingValue(reading: ReviewReading, locale: NumberLocale): ReadingValue {
   const { step, evaluation, response } = reading;
-  const answer = response && formatAnswer(step, response, locale);
+  // The suffix carries the unit.
+  const answer = response && describeRevisionValue({ ...step, unit: "" }, response, locale);
   const result = evaluation?.value ?? null;
   const text = result === null ? answer : formatNumber(result, locale);
   if (text === null || response?.na) return { text, suffix: "" };

@@ -11,7 +11,7 @@ import {
 import { spaceScale } from "@/constants";
 import type { BalancedOutlet } from "@/domain/balancing";
 import type { NumberLocale, ReadingEvaluation, Step } from "@/domain/entities";
-import { formatNumber, formatQuantity } from "@/domain/numberFormat";
+import { formatNumber, formatQuantity, formatReadingOfDesign } from "@/domain/numberFormat";
 import { evaluateReading } from "@/domain/tolerance";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
@@ -35,7 +35,7 @@ function describeReading(outlet: BalancedOutlet, step: Step, locale: NumberLocal
       : "No design value";
   }
   const text = designValue
-    ? `${formatNumber(reading, locale)} of ${formatQuantity(designValue, step.unit, locale)}`
+    ? formatReadingOfDesign(reading, designValue, step.unit, locale)
     : `${formatQuantity(reading, step.unit, locale)}, no design value`;
   return isInitial ? `Initial ${text}` : text;
 }

@@ -4,6 +4,7 @@ import { DEFICIENCY_STATUS_LABELS } from "@/domain/labels";
 import { getNodeTitle } from "@/domain/nodeNames";
 import { formatQuantity } from "@/domain/numberFormat";
 import type { DescribedSyncItem, NodePayload, ProjectSyncQueue, SyncEntity } from "@/lib/database";
+import { describeAnswer } from "@/domain/describeAnswer";
 
 const ENTITY_NOUNS: [SyncEntity, string][] = [
   ["response", "reading"],
@@ -35,17 +36,13 @@ export function describeTarget({ item, node, step }: DescribedSyncItem): string 
   return `${node ? getNodeTitle(node) : "Deleted item"} · ${detail ?? "Removed step"}`;
 }
 
-/** "490 CFM", "N/A", "Checked" or the text; null if the response has no value. */
+/** Like describeAnswer, but names an unticked checkbox, which is a change that the user made. */
 export function describeValue(
   content: ResponseContent,
   step: Step | null,
   locale: NumberLocale,
 ): string | null {
-  if (content.na) return "N/A";
-  if (step?.input === "check") return content.value_num === null ? "Not checked" : "Checked";
-  if (content.value_num !== null)
-    return formatQuantity(content.value_num, step?.unit ?? "", locale);
-  return content.value_text || null;
+  return describeAnswer(content, step, locale) ?? (step?.input === "check" ? "Not ticked" : null);
 }
 
 /** One line for each part of the response other than its value. */
