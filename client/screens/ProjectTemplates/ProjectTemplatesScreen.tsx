@@ -126,7 +126,7 @@ function ProjectTemplateRow({ entry, onOpen }: ProjectTemplateRowProps) {
       accessibilityLabel={`${latest.template_name}, ${subtitle}, ${status}`}
       trailing={
         isOutdated ? (
-          <StatusChip label="Update" tone="warning" icon="arrow-up" />
+          <StatusChip label={`Version ${latest.number}`} tone="warning" icon="arrow-up" />
         ) : (
           <StatusChip label={status} tone="success" icon="check" />
         )

@@ -99,4 +99,6 @@ function BalanceContent({ route, navigation }: BalanceScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ branchField: { paddingHorizontal: spaceScale.lg } });
+const styles = StyleSheet.create({
+  branchField: { paddingHorizontal: spaceScale.lg, paddingBottom: spaceScale.xs },
+});

@@ -1,12 +1,13 @@
 import { buildStep } from "@test/support/entityBuilders";
 import { renderSheet } from "@test/support/renderSheet";
 import { pressButton, typeInInput } from "@test/support/screenActions";
-import { AIRFLOW, PROJECT_ID } from "@test/support/seededDatabase";
+import { AIRFLOW, buildServerResponse, PROJECT_ID } from "@test/support/seededDatabase";
 import { createConflict } from "@test/support/sheetSetup";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 
 import { queueSubmit } from "@/lib/database";
+import { upsertServerResponses } from "@/lib/database/repositories/responseRepository";
 
 const NOT_APPLICABLE = { na: true, na_reason: "No access" };
 
@@ -74,6 +75,19 @@ describe("entering readings", () => {
     await pressButton("Done");
 
     expect(screen.getByText("SD-1 was not saved. Use at most 6 decimals.")).toBeOnTheScreen();
+  });
+
+  test("a reading is not hidden by an N/A mark that was pulled while it was typed", async () => {
+    const { store } = await renderSheet({ cells: [null] });
+    const database = store.dispatch((_dispatch, _state, services) => services.session.database);
+    await pressButton("SD-1, Airflow measured: empty");
+    await typeInInput("SD-1, Airflow measured");
+    const records = [buildServerResponse("SD-1", 1, NOT_APPLICABLE)];
+    await database.transaction((sql) => upsertServerResponses(sql, PROJECT_ID, records));
+
+    await typeInInput("SD-1, Airflow measured", "450");
+
+    await expectLabel(/^SD-1, Airflow measured: 450/);
   });
 
   test("the sign key negates a pressure", async () => {
@@ -183,7 +197,7 @@ describe("Fill", () => {
   test("Overwrite replaces a reading", async () => {
     await renderSheet({ cells: [300, 250] });
     await pressButton("Select column Airflow measured");
-    fireEvent(screen.getByLabelText("Overwrite"), "valueChange", true);
+    fireEvent.press(screen.getByRole("switch", { name: "Overwrite" }));
     await pressButton("Fill down");
 
     await expectLabel("SD-2, Airflow measured: 300");

@@ -5,9 +5,9 @@ import { AppIcon, AppText, FieldFrame, RowPressable, useThemeTokens } from "@/co
 import { controlSizes, cornerRadii, spaceScale } from "@/constants";
 import { STEP_INPUTS } from "@/domain/entities";
 import { STEP_INPUT_LABELS } from "@/domain/labels";
+import { STEP_INPUT_ICONS } from "@/screens/shared/stepInputIcons";
 
 import type { StepFormControl } from "./stepForm";
-import { STEP_INPUT_ICONS } from "./stepPresentation";
 
 export function InputTypeField({ control }: { control: StepFormControl }) {
   const { colors } = useThemeTokens();

@@ -1,18 +1,8 @@
-import type { IconName } from "@/components";
 import { describeCalculation } from "@/domain/describeCalculation";
-import type { NumberLocale, Step, StepInput } from "@/domain/entities";
+import type { NumberLocale, Step } from "@/domain/entities";
 import { STEP_INPUT_LABELS } from "@/domain/labels";
 import { formatQuantity } from "@/domain/numberFormat";
 import { describeTolerance } from "@/domain/tolerance";
-
-export const STEP_INPUT_ICONS: Record<StepInput, IconName> = {
-  check: "check-square",
-  number: "hash",
-  text: "type",
-  choice: "list",
-  photo: "camera",
-  calculated: "divide",
-};
 
 /** Such as "CFM · per equipment · ±10%", "3 choices" or "Checkbox". */
 export function describeStep(step: Step, steps: readonly Step[], locale: NumberLocale): string {

@@ -109,7 +109,7 @@ test("the delete confirmation counts the responses in the subtree", async () => 
 
   await pressButton("Delete");
 
-  expect(await screen.findByText(/the 3 items inside\. 2 responses/)).toBeOnTheScreen();
+  expect(await screen.findByText(/the 3 items inside\. 2 answers/)).toBeOnTheScreen();
 });
 
 test("Move down swaps a node with its next sibling", async () => {
