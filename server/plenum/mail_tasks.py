@@ -2,7 +2,6 @@
 
 from typing import TypedDict
 
-from celery.exceptions import SoftTimeLimitExceeded
 from sqlalchemy.exc import OperationalError
 
 
@@ -10,14 +9,11 @@ class TaskOptions(TypedDict):
     autoretry_for: tuple[type[Exception], ...]
     retry_backoff: int
     max_retries: int
-    soft_time_limit: int
 
 
 MAIL_TASK_OPTIONS: TaskOptions = {
-    # Every smtplib exception is an OSError.
-    "autoretry_for": (OSError, OperationalError, SoftTimeLimitExceeded),
+    # Every smtplib, TLS and timeout exception is an OSError.
+    "autoretry_for": (OSError, OperationalError),
     "retry_backoff": 2,
     "max_retries": 7,
-    # Flask-Mail opens its connection without a timeout.
-    "soft_time_limit": 30,
 }
