@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection
 from functools import partial
 from uuid import UUID
 
@@ -10,22 +10,19 @@ from plenum.models import Assignment, Project, User, UserSession
 from plenum.transactions import run_after_commit
 
 
-def notify_project_changed(project_id: UUID, extra_user_ids: Iterable[UUID] = ()) -> None:
+def notify_project_changed(project_id: UUID, extra_user_ids: Collection[UUID] = ()) -> None:
     """After the commit, send project_changed to the users who may read the project.
 
     extra_user_ids names users who lost access in this transaction and must learn of that.
+    The recipients are read now, so that an unresponsive Redis holds no database connection.
     """
-    run_after_commit(partial(emit_project_changed, project_id, list(extra_user_ids)))
-
-
-def emit_project_changed(project_id: UUID, extra_user_ids: list[UUID]) -> None:
     # Socket.IO treats an empty room list as a broadcast.
     if rooms := list_recipient_rooms(project_id, extra_user_ids):
         payload = {"project_id": str(project_id)}
-        socketio.emit("project_changed", payload, to=rooms)  # type: ignore[arg-type]
+        run_after_commit(partial(socketio.emit, "project_changed", payload, to=rooms))  # type: ignore[arg-type]
 
 
-def list_recipient_rooms(project_id: UUID, extra_user_ids: list[UUID]) -> list[str]:
+def list_recipient_rooms(project_id: UUID, extra_user_ids: Collection[UUID]) -> list[str]:
     """Each socket is in the room of its session, so access is decided anew for every event."""
     assignee_ids = select(Assignment.user_id).where(Assignment.project_id == project_id)
     session_ids = db.session.scalars(

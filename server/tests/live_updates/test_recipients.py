@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 import pytest
 
 from plenum.auth.sessions import find_session, start_session
-from plenum.extensions import socketio
+from plenum.extensions import db, socketio
 from plenum.live_updates.service import get_session_room, notify_project_changed
 from plenum.transactions import commit_transaction
 from tests.support.clients import create_client
@@ -89,3 +89,17 @@ def test_unassignment_notifies_the_removed_user(project, author, technician, emi
     create_client(author).put(f"/projects/{project.id}/assignments", json={"user_ids": []})
 
     assert room in emitted_room_lists[0]
+
+
+def test_event_is_published_without_a_database_transaction(project, author, monkeypatch):
+    transaction_states = []
+
+    def record_transaction_state(*_arguments, **_options):
+        transaction_states.append(db.session().in_transaction())
+
+    monkeypatch.setattr(socketio, "emit", record_transaction_state)
+    create_session(author)
+
+    notify_and_commit(project)
+
+    assert transaction_states == [False]
