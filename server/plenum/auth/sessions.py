@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import contains_eager
 
 from plenum.extensions import db, get_settings
@@ -38,7 +38,10 @@ def renew_session(session: UserSession, token: str) -> str | None:
     claims = jwt.decode(token, options={"verify_signature": False})
     if expires_at - datetime.fromtimestamp(claims["exp"], UTC) < RENEWAL_INTERVAL:
         return None
-    session.expires_at = expires_at
+    # Unlike an ORM flush, this statement succeeds if a concurrent sign-out has deleted the row.
+    db.session.execute(
+        update(UserSession).where(UserSession.id == session.id).values(expires_at=expires_at)
+    )
     return encode_token(session)
 
 

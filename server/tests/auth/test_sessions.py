@@ -4,10 +4,17 @@ import jwt
 import pytest
 
 from plenum.auth.codes import issue_sign_in_code
-from plenum.auth.sessions import encode_token, find_session, renew_session, start_session
+from plenum.auth.sessions import (
+    encode_token,
+    end_session,
+    find_session,
+    renew_session,
+    start_session,
+)
 from plenum.auth.tasks import delete_expired_credentials
 from plenum.celery_app import BEAT_SCHEDULE
 from plenum.models import SignInCode, UserSession
+from plenum.transactions import commit_transaction
 from tests.support.clients import create_client
 
 
@@ -54,6 +61,20 @@ def test_older_token_is_renewed_for_thirty_days(technician):
     renewed_session = find_session(renew_session(find_session(token), token))
 
     assert renewed_session.expires_at - datetime.now(UTC) > timedelta(days=29, hours=23)
+
+
+def test_renewal_does_not_revive_a_session_that_ends_concurrently(app, technician):
+    token = create_token(technician, timedelta(days=2))
+    commit_transaction()
+    session = find_session(token)
+    with app.app_context():
+        end_session(session)
+        commit_transaction()
+
+    renewed_token = renew_session(session, token)
+    commit_transaction()
+
+    assert find_session(renewed_token) is None
 
 
 @pytest.mark.parametrize(("lifetime_seconds", "is_kept"), [(-60, False), (60, True)])
