@@ -104,6 +104,25 @@ def test_scenario_11_orientation_6_is_stored_upright(device, photo, size):
     assert (image.size, image.getpixel((20, 10))) == ((40, 80), (255, 255, 255))
 
 
+def test_orientation_is_applied_when_another_exif_tag_is_malformed(device, photo):
+    exif = build_exif(Orientation=6, Make="ABC")
+    # Gives the text of Make (0x010F) the tag number of XResolution (0x011A), a rational.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    device.upload_photo(photo.id, encode_image((64, 48), exif=malformed_exif))
+
+    assert download_image(device, photo).size == (48, 64)
+
+
+def test_truncated_orientation_tag_is_refused(device, photo):
+    # Changes the type of Orientation (0x0112) from SHORT to RATIONAL, which needs more bytes.
+    exif = build_exif(Orientation=6).tobytes().replace(b"\x01\x12\x00\x03", b"\x01\x12\x00\x05")
+
+    response = device.upload_photo(photo.id, encode_image(exif=exif))
+
+    assert get_error_code(response.json) == "invalid_photo"
+
+
 def test_metadata_is_dropped(device, photo):
     device.upload_photo(photo.id, encode_image(exif=build_exif(Artist="Sam"), comment="Sam"))
 
@@ -139,8 +158,8 @@ def test_upload_over_the_byte_limit_is_refused(device, photo):
     assert device.upload_photo(photo.id, bytes(MAX_PHOTO_BYTES + 1)).status_code == 413
 
 
-def test_old_file_of_an_uncommitted_upload_is_deleted(photo):
-    key = build_photo_key(photo, PhotoSize.FULL)
+def test_old_temporary_file_is_deleted(photo):
+    key = f"photos/{photo.project_id}/interrupted.tmp"
     write_file(key, encode_image())
     set_modification_time_to_epoch(key)
 
@@ -149,13 +168,32 @@ def test_old_file_of_an_uncommitted_upload_is_deleted(photo):
     assert not get_file_path(key).exists()
 
 
-def test_new_file_of_an_uncommitted_upload_is_kept(photo):
-    key = build_photo_key(photo, PhotoSize.FULL)
+def test_new_temporary_file_is_kept(photo):
+    key = f"photos/{photo.project_id}/in-progress.tmp"
     write_file(key, encode_image())
 
     delete_orphaned_files()
 
     assert get_file_path(key).exists()
+
+
+def test_photo_that_is_uploaded_again_during_the_cleanup_is_kept(device, photo, monkeypatch):
+    key = build_photo_key(photo, PhotoSize.FULL)
+    write_file(key, encode_image())
+    set_modification_time_to_epoch(key)
+    temporary_key = f"photos/{photo.project_id}/interrupted.tmp"
+    write_file(temporary_key, b"")
+    set_modification_time_to_epoch(temporary_key)
+
+    def upload_and_delete_file(orphaned_key):
+        device.upload_photo(photo.id)
+        delete_file(orphaned_key)
+
+    monkeypatch.setattr("plenum.photos.tasks.delete_file", upload_and_delete_file)
+
+    delete_orphaned_files()
+
+    assert download_image(device, photo).format == "JPEG"
 
 
 @pytest.mark.parametrize("size", PhotoSize)

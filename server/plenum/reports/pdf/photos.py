@@ -6,9 +6,9 @@ from pathlib import Path
 from typing import NamedTuple
 from uuid import UUID
 
-from PIL import Image
 from reportlab.lib.utils import ImageReader
 
+from plenum.photos.images import downscale_photo
 from plenum.reports.pdf import styles
 from plenum.reports.pdf.blocks import Block, build_text
 from plenum.reports.pdf.pagination import Section
@@ -25,7 +25,6 @@ FRAME_HEIGHT = 160
 ROW_HEIGHT = FRAME_HEIGHT + 49
 # About 250 pixels an inch in the frame, which keeps a report with many photos small enough to mail.
 MAX_PIXEL_SIZE = (880, 560)
-JPEG_QUALITY = 80
 
 
 class CaptionedPhoto(NamedTuple):
@@ -47,7 +46,7 @@ class PhotoRow(Block):
 def draw_photo(painter: PagePainter, photo: CaptionedPhoto, x: float, top: float) -> None:
     painter.draw_box(x, top, FRAME_WIDTH, FRAME_HEIGHT, styles.GREY_TINT)
     if photo.path:
-        image = ImageReader(downscale_photo(photo.path))
+        image = ImageReader(BytesIO(downscale_photo(photo.path, MAX_PIXEL_SIZE)))
         bottom = styles.PAGE_HEIGHT - top - FRAME_HEIGHT
         painter.canvas.drawImage(
             image, x, bottom, FRAME_WIDTH, FRAME_HEIGHT, preserveAspectRatio=True
@@ -60,15 +59,6 @@ def draw_photo(painter: PagePainter, photo: CaptionedPhoto, x: float, top: float
     y = painter.draw_lines((title,), styles.CELL_STRONG, x, top + FRAME_HEIGHT + 5)
     lines = tuple(truncate_text(line, styles.CAPTION, FRAME_WIDTH) for line in photo.caption_lines)
     painter.draw_lines(lines, styles.CAPTION, x, y)
-
-
-def downscale_photo(path: Path) -> BytesIO:
-    output = BytesIO()
-    with Image.open(path) as image:
-        image.thumbnail(MAX_PIXEL_SIZE)
-        image.save(output, "JPEG", quality=JPEG_QUALITY)
-    output.seek(0)
-    return output
 
 
 def index_photos(snapshot: ReportSnapshot) -> dict[UUID, ItemResponse]:
