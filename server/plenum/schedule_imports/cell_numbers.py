@@ -49,7 +49,8 @@ def parse_cell_number(cell: Cell) -> CellNumber | None:
     if cell.number is not None:
         return CellNumber(dict.fromkeys(DIGIT_PATTERNS, cell.number), cell.number_unit)
     match = NUMBER_WITH_UNIT.fullmatch(cell.text.translate(FULL_WIDTH_TO_ASCII))
-    if match is None:
+    # "400" above "200" is two values, although its collapsed text looks like a grouped thousand.
+    if match is None or (cell.has_line_break and " " in match["digits"]):
         return None
     sign = "" if match["sign"] in ("", "+") else "-"
     readings = {}

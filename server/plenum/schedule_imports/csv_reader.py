@@ -4,6 +4,7 @@ from io import StringIO
 
 import charset_normalizer
 
+from plenum.schedule_imports.headings import is_role_heading
 from plenum.schedule_imports.sheets import (
     MAX_COLUMN_COUNT,
     Row,
@@ -26,12 +27,18 @@ def read_csv_sheet(content: bytes) -> Sheet:
     if match is None or "\0" in text:
         raise ScheduleFileError("This file isn’t a CSV file or an Excel workbook (.xlsx).")
     sample = text[:DELIMITER_SAMPLE_LENGTH]
-    delimiter = max(DELIMITERS, key=lambda candidate: count_fields(sample, candidate))
+    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(sample, candidate))
     return Sheet("", collect_rows(parse_rows(text, delimiter)), delimiter)
 
 
-def count_fields(text: str, delimiter: str) -> int:
-    return sum(map(len, csv.reader(StringIO(text, newline=""), delimiter=delimiter)))
+def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+    """Return (the most known headings in one row, the field count).
+
+    The field count alone would prefer the commas in "Rooms 101, 102, 103" to the semicolons.
+    """
+    rows = list(csv.reader(StringIO(text, newline=""), delimiter=delimiter))
+    heading_count = max((sum(map(is_role_heading, row)) for row in rows if len(row) > 1), default=0)
+    return heading_count, sum(map(len, rows))
 
 
 def parse_rows(text: str, delimiter: str) -> Iterator[Row]:

@@ -17,7 +17,7 @@ from plenum.schedule_imports.headings import parse_measure
 from plenum.schedule_imports.mapping import DesignTarget
 from plenum.schedule_imports.sheets import Cell, Row, quote_text
 from plenum.schedule_imports.tables import Column
-from plenum.schedule_imports.units import get_standard_spelling, get_unit_quantity, is_same_unit
+from plenum.schedule_imports.units import get_standard_spelling, get_unit_quantity, is_spelling_of
 
 
 class CellError(Exception):
@@ -65,7 +65,7 @@ class DesignColumn:
         return self.validate_value(value, subject), number.unit
 
     def validate_unit(self, unit: str, column: Column, subject: str) -> None:
-        if unit and not is_same_unit(unit, self.target.unit):
+        if unit and not is_spelling_of(unit, self.target.unit):
             expectation = f"is in {self.target.unit}" if self.target.unit else "has no unit"
             raise CellError(
                 column,

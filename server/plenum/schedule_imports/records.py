@@ -7,6 +7,7 @@ from decimal import Decimal
 from functools import lru_cache
 
 from natsort import natsort_keygen, ns
+from openpyxl.cell.cell import ERROR_CODES
 
 from plenum.domain.limits import MAX_NAME_LENGTH, MAX_TAG_LENGTH
 from plenum.schedule_imports.cell_numbers import (
@@ -161,6 +162,8 @@ def read_text(table: Table, row: Row, column_index: int | None, max_length: int)
         return ""
     if cell.is_date:
         message = f"This cell holds the date {cell.text}. Format it as text and type it again."
+    elif cell.text in ERROR_CODES:
+        message = f"This cell holds the formula error {cell.text}. Correct it or clear the cell."
     elif len(cell.text) > max_length:
         message = f"{quote_text(cell.text)} is longer than {max_length} characters."
     else:

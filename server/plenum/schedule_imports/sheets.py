@@ -34,6 +34,7 @@ class Cell:
     # The unit that a workbook's number format displays after the number.
     number_unit: str = ""
     is_date: bool = False
+    has_line_break: bool = False
 
 
 EMPTY_CELL = Cell("")
@@ -66,7 +67,7 @@ class Sheet:
 def create_text_cell(text: str) -> Cell:
     """Collapse line breaks, non-breaking spaces and runs of spaces."""
     words = sanitise_text(text).translate(ZERO_WIDTH_CHARACTERS).split()
-    return Cell(" ".join(words)) if words else EMPTY_CELL
+    return Cell(" ".join(words), has_line_break="\n" in text.strip()) if words else EMPTY_CELL
 
 
 def collect_rows(rows: Iterable[Row]) -> list[Row]:

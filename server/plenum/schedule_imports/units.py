@@ -48,6 +48,8 @@ MAX_WORDS_PER_UNIT = 4
 PER_WORD = re.compile(r"(?<![a-z])per(?![a-z])")
 IGNORED_CHARACTERS = re.compile(r"[\s._^-]")
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)[)\]]")
+# Matches the key of a length, or of a quantity per time or area, that no list above has.
+UNLISTED_UNIT_KEY = re.compile(r"ft|in|mm|m|.+/(s|sec|min|h|hr|ft2|sqft|sf|m2)")
 HEADING_SEPARATORS = re.compile(r"[\s_,:()\[\]-]+")
 
 
@@ -87,6 +89,11 @@ def is_same_unit(left: str, right: str) -> bool:
     return left_key == right_key
 
 
+def is_spelling_of(text: str, unit: str) -> bool:
+    """Like is_same_unit, but a length also stands for that length of water gauge: "Head (ft)"."""
+    return is_same_unit(text, unit) or is_same_unit(f"{text} w.g.", unit)
+
+
 def split_heading_unit(heading: str) -> tuple[str, str]:
     """Return (the heading without its unit, the unit or ""): "Max (cfm)" is ("Max", "CFM")."""
     heading = heading.translate(FULL_WIDTH_TO_ASCII)
@@ -99,4 +106,7 @@ def split_heading_unit(heading: str) -> tuple[str, str]:
             key = compute_unit_key(" ".join(words[start : start + word_count]))
             if key in UNIT_BY_KEY and key not in AMBIGUOUS_KEYS:
                 return " ".join(words[:start] + words[start + word_count :]), UNIT_BY_KEY[key]
+    for match in BRACKETED_TEXT.finditer(heading):
+        if UNLISTED_UNIT_KEY.fullmatch(compute_unit_key(match[1])):
+            return heading.replace(match[0], " ").strip(), match[1]
     return heading, ""

@@ -28,7 +28,7 @@ from plenum.schedule_imports.units import is_known_unit
 # Rows past this one are not read: formatting can extend a sheet to a million empty rows.
 MAX_ROW_NUMBER = 5 * MAX_ROW_COUNT
 QUOTED_FORMAT_TEXT = re.compile(r'"([^"]*)"')
-ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
+FIXED_WIDTH_FORMAT = re.compile(r"0+(?:\.(?P<decimals>0+))?")
 
 
 @contextmanager
@@ -94,8 +94,11 @@ def convert_cell(cell: ReadOnlyCell) -> Cell:
 def convert_number(value: float, number_format: str) -> Cell:
     number = convert_to_decimal(value)
     text = f"{value:.15g}"
-    if ZERO_PADDED_FORMAT.fullmatch(number_format):
-        return Cell(text.zfill(len(number_format)), number)
+    if match := FIXED_WIDTH_FORMAT.fullmatch(number_format):
+        # The tags "007" and "1.10" are stored as 7 and 1.1. A format that rounds is ignored.
+        decimal_count = len(match["decimals"] or "")
+        displayed_text = f"{value:0{len(number_format)}.{decimal_count}f}"
+        return Cell(displayed_text if float(displayed_text) == value else text, number)
     if number_format.endswith("%"):
         return Cell(f"{value * 100:.15g}%", number * 100, "%")
     units = filter(is_known_unit, QUOTED_FORMAT_TEXT.findall(number_format))

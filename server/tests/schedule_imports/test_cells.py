@@ -3,6 +3,10 @@ from decimal import Decimal
 
 import pytest
 
+from plenum.schedule_imports.mapping import DesignTarget
+from plenum.schedule_imports.records import read_schedule
+from plenum.schedule_imports.schemas import ScheduleOptions
+from plenum.schedule_imports.tables import read_table
 from tests.support.schedules import (
     build_workbook,
     encode_lines,
@@ -78,12 +82,63 @@ def test_invalid_cell_is_named_with_its_reason(text, expected_text):
 
 
 @pytest.mark.parametrize(
-    "heading", ["Max airflow (L/s)", "Max m3/h", "max_airflow_lps", "Max airflow [m³/min]"]
+    "heading",
+    [
+        "Max airflow (L/s)",
+        "Max m3/h",
+        "max_airflow_lps",
+        "Max airflow [m³/min]",
+        "Max airflow (dm³/s)",
+        "Max airflow (CFM/ft²)",
+    ],
 )
 def test_other_unit_in_the_heading_is_reported_once_for_the_column(heading):
     schedule = read_vav_schedule(encode_lines(f"Tag,{heading}", "VAV-1,190", "VAV-2,210"))
 
     assert [address for address, _ in list_problems(schedule)] == ["B"]
+
+
+@pytest.mark.parametrize(
+    ("heading_unit", "step_unit", "expected_addresses"),
+    [("ft", "ft w.g.", []), ("IN.", "in. w.g.", []), ("ft", "psi", ["B"]), ("in", "Pa", ["B"])],
+)
+def test_length_in_a_heading_passes_only_as_that_length_of_water_gauge(
+    heading_unit, step_unit, expected_addresses
+):
+    table = read_table(encode_lines(f"Tag,Head ({heading_unit})", "P-1,45"), None, None)
+    targets = [DesignTarget("head", "Head", step_unit, allows_negative=True)]
+
+    schedule = read_schedule(table, targets, ScheduleOptions())
+
+    assert [address for address, _ in list_problems(schedule)] == expected_addresses
+
+
+def test_numbers_on_two_lines_of_a_cell_are_not_read_as_one():
+    [(_, message)] = list_problems(read_workbook_cell("400\n200"))
+
+    assert "isn’t a number" in message
+
+
+def test_unit_on_a_second_line_of_a_cell_is_accepted():
+    assert read_workbook_cell("400\nCFM").records[0].design_values == {"maximum": 400}
+
+
+@pytest.mark.parametrize(
+    ("value", "number_format", "expected_tag"),
+    [(1.1, "0.00", "1.10"), (7, "000", "007"), (1.1, "00.00", "01.10"), (1.25, "0.0", "1.25")],
+)
+def test_numeric_tag_keeps_the_zeros_that_its_cell_displays(value, number_format, expected_tag):
+    workbook = build_workbook({"VAV": [["Tag", "Max CFM"], [value, 400]]})
+    workbook["VAV"]["A2"].number_format = number_format
+
+    assert read_vav_schedule(encode_workbook(workbook)).records[0].tag == expected_tag
+
+
+@pytest.mark.parametrize("text", ["#N/A", "#REF!"])
+def test_formula_error_is_refused_as_a_parent(text):
+    content = encode_lines("Tag,AHU,Max CFM", f"VAV-1,{text},400")
+
+    assert [address for address, _ in list_problems(read_vav_schedule(content))] == ["B2"]
 
 
 def test_unit_column_is_checked_in_each_row():

@@ -90,6 +90,16 @@ def test_name_survives_a_windows_encoding(name, encoding):
     assert read_vav_schedule(content).records[0].name == name
 
 
+@pytest.mark.parametrize("delimiter", [";", "\t"])
+def test_commas_in_names_do_not_become_the_delimiter(delimiter):
+    name = "Rooms 101, 102, 103, 104, 105, 106"
+    rows = [["Tag", "Room", "Max CFM"], ["VAV-1", name, "400"], ["VAV-2", name, "300"]]
+
+    schedule = read_vav_schedule(encode_lines(*map(delimiter.join, rows)))
+
+    assert list_records(schedule)[0] == ("VAV-1", "", name, {"maximum": 400})
+
+
 def test_skipped_row_is_listed_with_its_reason():
     [notice] = read_vav_schedule(EQUIVALENT_FILES["totals_row"]).skipped_rows
 
