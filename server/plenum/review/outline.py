@@ -14,7 +14,7 @@ from plenum.extensions import db
 from plenum.models import EquipmentNode, NodeProgress, Response
 from plenum.review.schemas import ReviewCounts, ReviewGroup
 
-PATH_SEPARATOR = " / "
+PATH_SEPARATOR = " › "
 
 
 class OutlineNode(NamedTuple):

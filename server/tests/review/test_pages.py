@@ -30,7 +30,7 @@ def test_group_title_lists_the_systems_above_the_item(reviewed):
 
     [item] = reviewed.get_page()["items"]
 
-    assert item["group"] == {"node_id": str(system.id), "title": "Level 2 / AHU-1 · Supply air"}
+    assert item["group"] == {"node_id": str(system.id), "title": "Level 2 › AHU-1 · Supply air"}
 
 
 def test_item_outside_any_system_has_no_group(reviewed):

@@ -61,7 +61,7 @@ def build_reading_form(
             row.get(column, Cell(""))._replace(alignment=column.alignment) for column in columns
         ]
         body += build_row_with_remarks(widths, cells, list_printed_remarks(reading, photo_numbers))
-    title = item.node.title if item.parent is None else f"{item.parent.label} / {item.node.title}"
+    title = item.node.title if item.parent is None else f"{item.parent.label} › {item.node.title}"
     if version.template_name.casefold() not in title.casefold():
         title = f"{title} · {version.template_name}"
     return build_table(title, build_header_row(columns), body)

@@ -51,4 +51,4 @@ def format_date(day: date) -> str:
 
 
 def describe_location(item: ReportItem) -> str:
-    return f"{item.parent.label} / {item.node.label}" if item.parent else item.node.label
+    return f"{item.parent.label} › {item.node.label}" if item.parent else item.node.label
