@@ -19,7 +19,6 @@ import {
 import { spaceScale } from "@/constants";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { useLeaveConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
 import { selectIsOnline } from "@/store/device";
@@ -32,6 +31,7 @@ import { MemberList } from "../shared/team/MemberList";
 import { AssigneeCard } from "./AssigneeCard";
 import { describeAssignment } from "./describeAssignment";
 import { useAssigneeSelection } from "./useAssigneeSelection";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 
 /** Technicians come first. A deactivated member is listed only to be removed. */
 function listCandidates(members: TeamMember[], assignedIds: string[]): TeamMember[] {

@@ -1,21 +1,11 @@
 import { Controller, type Control } from "react-hook-form";
-import { z } from "zod";
 
 import { createSelectOptions, SelectField, SurfaceCard } from "@/components";
-import { WORK_TYPES } from "@/domain/entities";
 import { WORK_TYPE_LABELS } from "@/domain/labels";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
-import { createTextSchema } from "@/domain/textSchemas";
 
 import { FormTextField } from "../shared/FormTextField";
-
-export const projectFormSchema = z.object({
-  name: createTextSchema().min(1, "Enter a name for the project."),
-  site: createTextSchema(),
-  work_type: z.enum(WORK_TYPES),
-});
-
-export type ProjectFormValues = z.infer<typeof projectFormSchema>;
+import type { ProjectFormValues } from "./projectFormSchema";
 
 const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 

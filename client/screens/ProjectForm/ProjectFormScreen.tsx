@@ -15,7 +15,6 @@ import {
   useToast,
 } from "@/components";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useAppStore";
-import { useLeaveConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
 import { createUuid, selectIsOnline } from "@/store/device";
@@ -23,7 +22,9 @@ import { useCreateProjectMutation, useUpdateProjectMutation } from "@/store/proj
 import { selectProject } from "@/store/projects/projectsSlice";
 import { startDownload } from "@/store/sync/syncThunks";
 
-import { ProjectFields, projectFormSchema, type ProjectFormValues } from "./ProjectFields";
+import { ProjectFields } from "./ProjectFields";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
+import { projectFormSchema, type ProjectFormValues } from "./projectFormSchema";
 
 export function ProjectFormScreen({ navigation, route }: AppScreenProps<"ProjectForm">) {
   const { projectId } = route.params;

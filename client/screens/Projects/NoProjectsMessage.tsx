@@ -5,10 +5,10 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { describeError } from "@/lib/api/errorMessages";
 import { selectIsOnline } from "@/store/device";
-import { loadAttachableTemplates } from "@/store/openProject/treeQueries";
 import { selectLastSyncedAt } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 import { selectSyncState } from "@/store/sync/syncSlice";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 interface NoProjectsMessageProps {
   isFiltered: boolean;

@@ -13,7 +13,6 @@ import {
   useToast,
 } from "@/components";
 import { formatCount } from "@/domain/countFormat";
-import { useLeaveConfirmation } from "@/hooks/useDiscardConfirmation";
 import { toFailure } from "@/lib/api/apiError";
 import type { PickedDocument } from "@/lib/device/adapters";
 import {
@@ -27,6 +26,7 @@ import { describeImportError, describeOutcome } from "./describeImport";
 import { ImportHeader } from "./ImportHeader";
 import { MappingForm } from "./MappingForm";
 import { PreviewList } from "./PreviewList";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 
 interface ImportStepsProps {
   projectId: string;

@@ -11,10 +11,10 @@ import {
 import { formatByteCount } from "@/domain/countFormat";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import type { PickedDocument } from "@/lib/device/adapters";
-import { loadAttachableTemplates } from "@/store/openProject/treeQueries";
 import type { ScheduleOptions, SchedulePreview } from "@/store/scheduleImportApi";
 
 import { ColumnFields } from "./ColumnFields";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 const KIND_OPTIONS = [
   { value: "equipment", label: "Equipment" },

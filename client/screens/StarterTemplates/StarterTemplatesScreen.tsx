@@ -25,13 +25,13 @@ import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
 import { selectIsOnline } from "@/store/device";
-import { loadAttachableTemplates } from "@/store/openProject/treeQueries";
 import {
   useAddStarterTemplatesMutation,
   useListStarterTemplatesQuery,
 } from "@/store/templates/templatesApi";
 
 import { StarterRow } from "./StarterRow";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 export function StarterTemplatesScreen({ navigation }: AppScreenProps<"StarterTemplates">) {
   const showToast = useToast();

@@ -9,7 +9,7 @@ import { getNodePath, getNodeTitle } from "@/domain/nodeNames";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { STEP_INPUT_ICONS } from "@/screens/shared/stepInputIcons";
 import { selectTree } from "@/store/openProject/selectors";
-import type { MissingSteps } from "@/store/openProject/treeQueries";
+import type { MissingSteps } from "@/store/openProject/missingSteps";
 
 interface MissingStepListProps {
   projectId: string;

@@ -23,13 +23,13 @@ import type { DeviceProject } from "@/lib/database";
 import type { AppScreenProps } from "@/navigation/routes";
 import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
 import { selectIsOnline } from "@/store/device";
-import { loadMissingSteps } from "@/store/openProject/treeQueries";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { submitProject } from "@/store/projects/statusThunks";
 
 import { MissingStepList } from "./MissingStepList";
 import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { useErrorToast } from "@/hooks/useErrorToast";
+import { loadMissingSteps } from "@/store/openProject/missingSteps";
 
 export function SubmitScreen({ route }: AppScreenProps<"Submit">) {
   const { projectId } = route.params;

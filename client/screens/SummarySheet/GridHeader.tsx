@@ -1,7 +1,7 @@
 import { Fragment } from "react";
-import { Animated, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { AppIcon, AppText, RowPressable, useThemeTokens } from "@/components";
+import { AppText, RowPressable, useThemeTokens } from "@/components";
 import { spaceScale } from "@/constants";
 import { isColumnEditable } from "@/store/summarySheet/cells";
 
@@ -39,27 +39,6 @@ export function GridHeader() {
         </Fragment>
       ))}
     </View>
-  );
-}
-
-/** Shows, until the last column is in view, that the grid continues to the right. */
-export function OverflowHint({ viewportWidth }: { viewportWidth: number }) {
-  const { colors } = useThemeTokens();
-  const { layout, animatedOffsetX } = useGridContext();
-  const maxOffsetX = layout.contentWidth - viewportWidth;
-  if (maxOffsetX < 1) return null;
-  const opacity = animatedOffsetX.interpolate({
-    inputRange: [maxOffsetX - spaceScale.xl, maxOffsetX],
-    outputRange: [1, 0],
-    extrapolate: "clamp",
-  });
-  const height = layout.headerHeight / 2;
-  return (
-    <Animated.View
-      style={[styles.overflowHint, { height, opacity, backgroundColor: colors.mutedFill }]}
-    >
-      <AppIcon name="chevrons-right" size={18} color="info" />
-    </Animated.View>
   );
 }
 
@@ -105,13 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: spaceScale.sm,
     borderBottomWidth: 1,
-    pointerEvents: "none",
-  },
-  overflowHint: {
-    position: "absolute",
-    right: 0,
-    justifyContent: "center",
-    paddingHorizontal: spaceScale.xs,
     pointerEvents: "none",
   },
   columnTitle: { justifyContent: "flex-end", paddingBottom: 6 },

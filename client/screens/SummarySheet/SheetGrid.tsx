@@ -18,7 +18,7 @@ import type { SheetPermissions } from "@/store/summarySheet/cells";
 import type { SheetRow, SheetTab } from "@/store/summarySheet/sheetTabs";
 
 import { GridContext, type GridEvents } from "./GridContext";
-import { GridHeader, OverflowHint } from "./GridHeader";
+import { GridHeader } from "./GridHeader";
 import { computeGridLayout, findColumn, getMountedGroupRange } from "./gridLayout";
 import { GridRow } from "./GridRow";
 import { GridScroller } from "./GridScroller";
@@ -27,6 +27,7 @@ import { isSameColumn } from "./selection";
 import { HANDLE_DIAMETER, SelectionHandle } from "./SelectionHandle";
 import { useRangeGestures } from "./useRangeGestures";
 import type { SheetSelection } from "./useSheetSelection";
+import { OverflowHint } from "./OverflowHint";
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 

@@ -20,7 +20,6 @@ jest.mock("./GridRow", () => ({
   GridRow: mockProfileComponent(jest.requireActual("./GridRow").GridRow, ({ row }) => row.label),
 }));
 jest.mock("./GridHeader", () => ({
-  ...jest.requireActual("./GridHeader"),
   GridHeader: mockProfileComponent(jest.requireActual("./GridHeader").GridHeader, () => "header"),
 }));
 jest.mock("./GridTotals", () => ({

@@ -4,8 +4,7 @@ import type { EquipmentNode } from "@/domain/entities";
 import { getDescendants } from "@/domain/tree";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectTree } from "@/store/openProject/selectors";
-import { deleteNodes } from "@/store/openProject/treeEditThunks";
-import { countResponsesUnder } from "@/store/openProject/treeQueries";
+import { countResponsesUnder, deleteNodes } from "@/store/openProject/treeEditThunks";
 
 import { describeNodes } from "./nodePresentation";
 import { useErrorToast } from "@/hooks/useErrorToast";

@@ -3,11 +3,17 @@
 import type { DesignValues, EquipmentNode, NodeKind } from "@/domain/entities";
 import { MAX_NODES_PER_PROJECT } from "@/domain/limits";
 import { getChildren, getDescendants, type EquipmentTree } from "@/domain/tree";
-import { EditRefusedError, type NodePatch, type TreeEdit } from "@/lib/database";
+import {
+  countSubtreeResponses,
+  EditRefusedError,
+  type NodePatch,
+  type TreeEdit,
+} from "@/lib/database";
 
 import type { AppThunk } from "../types";
 import { editTree } from "./editThunks";
 import { selectNode, selectTree } from "./selectors";
+import { withOpenProject } from "./loadThunks";
 
 export interface NodeLabel {
   name: string;
@@ -126,4 +132,10 @@ export function saveSiblingOrder(siblings: EquipmentNode[]): AppThunk {
 
 export function deleteNodes(nodeIds: string[]): AppThunk {
   return editTree(nodeIds.map((nodeId) => ({ action: "delete", nodeId })));
+}
+
+export function countResponsesUnder(nodeIds: string[]): AppThunk<Promise<number>> {
+  return withOpenProject((database, projectId) =>
+    countSubtreeResponses(database, projectId, nodeIds),
+  );
 }

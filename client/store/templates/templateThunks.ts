@@ -61,3 +61,12 @@ export function removeTemplateDraft(templateId: string | undefined): AppThunk {
   return async (_dispatch, _getState, services) =>
     removeSetting(services.getSession().database, getDraftKey(templateId));
 }
+
+export const loadAttachableTemplates: AppThunk<Promise<CatalogueTemplate[]>> = async (
+  _dispatch,
+  _getState,
+  services,
+) => {
+  const templates = await listCatalogueTemplates(services.getSession().database);
+  return templates.filter((template) => !template.archived);
+};

@@ -2,9 +2,9 @@ import type { TemplateVersion } from "@/domain/entities";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { selectTemplateVersions } from "@/store/openProject/selectors";
-import { loadAttachableTemplates } from "@/store/openProject/treeQueries";
 
 import type { TemplateChoice } from "./nodeFormSchema";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 function createChoice(name: string, version: TemplateVersion): TemplateChoice {
   const designSteps = version.steps.filter((step) => step.design_source === "per_equipment");

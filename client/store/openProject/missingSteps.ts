@@ -1,12 +1,6 @@
 import { findMissingSteps } from "@/domain/completion";
 import type { EquipmentNode, Step } from "@/domain/entities";
-import {
-  countSubtreeResponses,
-  getResponses,
-  listCatalogueTemplates,
-  type CatalogueTemplate,
-} from "@/lib/database";
-
+import { getResponses } from "@/lib/database";
 import type { AppThunk } from "../types";
 import { withOpenProject } from "./loadThunks";
 import { selectNode, selectNodeVersion, selectTree } from "./selectors";
@@ -24,15 +18,6 @@ export interface MissingSteps {
 
 /** Keeps the Submit check quick on a large project that has barely been started. */
 const MAX_LISTED_ITEM_COUNT = 300;
-
-export const loadAttachableTemplates: AppThunk<Promise<CatalogueTemplate[]>> = async (
-  _dispatch,
-  _getState,
-  services,
-) => {
-  const templates = await listCatalogueTemplates(services.getSession().database);
-  return templates.filter((template) => !template.archived);
-};
 
 export const loadMissingSteps: AppThunk<Promise<MissingSteps>> = async (dispatch, getState) => {
   const state = getState();
@@ -59,9 +44,3 @@ export const loadMissingSteps: AppThunk<Promise<MissingSteps>> = async (dispatch
     }),
   };
 };
-
-export function countResponsesUnder(nodeIds: string[]): AppThunk<Promise<number>> {
-  return withOpenProject((database, projectId) =>
-    countSubtreeResponses(database, projectId, nodeIds),
-  );
-}
