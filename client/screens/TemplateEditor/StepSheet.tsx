@@ -23,13 +23,9 @@ import { CalculationFields } from "./CalculationFields";
 import { DesignFields } from "./DesignFields";
 import { InputTypeField } from "./InputTypeField";
 import { MoreStepOptions } from "./MoreStepOptions";
-import {
-  createStepFormSchema,
-  createStepFormValues,
-  type StepFormControl,
-  type StepFormValues,
-} from "./stepForm";
+import { createStepFormSchema, type StepFormControl } from "./stepForm";
 import { UnitField } from "./UnitField";
+import { createStepFormValues, type StepFormValues } from "./stepFormValues";
 
 interface StepSheetProps {
   /** One of steps, or a blank step to add. */

@@ -1,6 +1,7 @@
 import { EN_US } from "@test/support/entityBuilders";
 
-import { createBlankStep, createStepFormSchema, createStepFormValues } from "./stepForm";
+import { createBlankStep, createStepFormSchema } from "./stepForm";
+import { createStepFormValues } from "./stepFormValues";
 
 const step = { ...createBlankStep("key"), label: "Airflow" };
 
