@@ -2,12 +2,16 @@ import { useRef, useState } from "react";
 
 import { describeError } from "@/lib/api/errorMessages";
 
+import { useUnsavedReport } from "./useUnsavedReport";
+
 export type SaveState = "idle" | "saving" | "saved" | "not_saved";
 
 export type ParsedEntry<Value> =
   { isValid: true; value: Value } | { isValid: false; message: string | null };
 
 export interface StoredField<Value> {
+  /** Names the field in the toast that reports text left unsaved by an unmount. */
+  label: string;
   value: Value;
   /** The base_rev of the displayed response; null if there is none. */
   baseRev: number | null;
@@ -35,10 +39,14 @@ export interface FieldEntry<Value> {
   retrySave(): void;
 }
 
-interface Draft {
+interface Draft<Value> {
   text: string;
   saveState: SaveState;
   errorMessage: string | null;
+  /** The stored value from when the input gained focus. */
+  focusValue: Value;
+  /** True until the save of text, or the save that restores focusValue, has finished. */
+  isWriting: boolean;
 }
 
 /** What the input displayed when it gained focus. A pull changes neither field. */
@@ -50,69 +58,80 @@ interface FocusSnapshot<Value> {
 
 /** Saves a text input on each keystroke, so that no value depends on a blur event. */
 export function useFieldEntry<Value>(options: FieldEntryOptions<Value>): FieldEntry<Value> {
-  const { value, baseRev, save, format, parse, revertsWhenInvalid } = options;
-  const [draft, setDraft] = useState<Draft | null>(null);
+  const { label, value, baseRev, save, format, parse, revertsWhenInvalid } = options;
+  const [draft, setDraft] = useState<Draft<Value> | null>(null);
   const [isFocused, setIsFocused] = useState(false);
   const snapshotRef = useRef<FocusSnapshot<Value> | null>(null);
+  const errorMessage = draft?.errorMessage ?? null;
+  const reportIfUnmounted = useUnsavedReport(label, errorMessage);
+
+  const isNotSaved = draft?.saveState === "not_saved";
+  const isDraftShown = draft !== null && (isFocused || isNotSaved || draft.saveState === "saving");
+  const text = isDraftShown ? draft.text : format(value);
+  const parsedDraft = isDraftShown && draft.saveState !== "idle" && parse(text);
 
   // A Fill or a pull that changes an unfocused field replaces any text that was left unsaved.
+  // This input's own saves, which may commit after the blur, do not.
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
     setPreviousValue(value);
-    if (!isFocused && draft?.saveState === "not_saved") setDraft(null);
+    if (!isFocused && isNotSaved && !draft.isWriting && value !== draft.focusValue) setDraft(null);
+  }
+
+  /** Text that is not saved hides a pulled value, so its snapshot outlives the focus. */
+  function resolveSnapshot(): FocusSnapshot<Value> {
+    const snapshot = isFocused || isNotSaved ? snapshotRef.current : null;
+    snapshotRef.current = snapshot ?? { value, baseRev, hasSaved: false };
+    return snapshotRef.current;
   }
 
   /** Applies the outcome of a save, unless a later keystroke has replaced its draft. */
-  function settleDraft(savedDraft: Draft, outcome: Partial<Draft>): void {
-    setDraft((current) => (current === savedDraft ? { ...current, ...outcome } : current));
-  }
-
-  function saveDraft(nextDraft: Draft, nextValue: Value, snapshot: FocusSnapshot<Value>): void {
-    snapshot.hasSaved = true;
-    save(nextValue, snapshot.baseRev).then(
-      () => nextDraft.saveState === "saving" && settleDraft(nextDraft, { saveState: "saved" }),
-      (error: unknown) =>
-        settleDraft(nextDraft, { saveState: "not_saved", errorMessage: describeError(error) }),
+  function settleDraft(savedDraft: Draft<Value>, outcome: Partial<Draft<Value>>): void {
+    setDraft((current) =>
+      current === savedDraft ? { ...current, ...outcome, isWriting: false } : current,
     );
   }
 
-  function handleChangeText(text: string): void {
-    const snapshot = snapshotRef.current ?? { value, baseRev, hasSaved: false };
-    const parsed = parse(text);
-    const nextDraft: Draft = parsed.isValid
-      ? { text, saveState: "saving", errorMessage: null }
-      : { text, saveState: "not_saved", errorMessage: parsed.message };
+  function handleChangeText(nextText: string): void {
+    const snapshot = resolveSnapshot();
+    const parsed = parse(nextText);
+    const nextDraft: Draft<Value> = {
+      text: nextText,
+      saveState: parsed.isValid ? "saving" : "not_saved",
+      errorMessage: parsed.isValid ? null : parsed.message,
+      focusValue: snapshot.value,
+      isWriting: parsed.isValid || (revertsWhenInvalid && snapshot.hasSaved),
+    };
     setDraft(nextDraft);
-    if (parsed.isValid) saveDraft(nextDraft, parsed.value, snapshot);
-    else if (revertsWhenInvalid && snapshot.hasSaved)
-      saveDraft(nextDraft, snapshot.value, snapshot);
-  }
+    if (!nextDraft.isWriting) return;
 
-  const isUnsaved = draft?.saveState === "saving" || draft?.saveState === "not_saved";
-  const text = draft && (isFocused || isUnsaved) ? draft.text : format(value);
-  const parsedDraft =
-    draft && (isFocused || isUnsaved) && draft.saveState !== "idle" && parse(text);
+    snapshot.hasSaved = true;
+    save(parsed.isValid ? parsed.value : snapshot.value, snapshot.baseRev).then(
+      () => settleDraft(nextDraft, parsed.isValid ? { saveState: "saved" } : {}),
+      (error: unknown) => {
+        settleDraft(nextDraft, { saveState: "not_saved", errorMessage: describeError(error) });
+        reportIfUnmounted(describeError(error));
+      },
+    );
+  }
 
   function handleFocus(): void {
-    snapshotRef.current = { value, baseRev, hasSaved: false };
     setIsFocused(true);
-    if (!isUnsaved) setDraft({ text, saveState: "idle", errorMessage: null });
-  }
-
-  function handleBlur(): void {
-    snapshotRef.current = null;
-    setIsFocused(false);
+    if (isNotSaved) return;
+    snapshotRef.current = { value, baseRev, hasSaved: false };
+    if (draft?.saveState === "saving") return;
+    setDraft({ text, saveState: "idle", errorMessage: null, focusValue: value, isWriting: false });
   }
 
   return {
     text,
     value: parsedDraft ? (parsedDraft.isValid ? parsedDraft.value : null) : value,
-    errorMessage: draft?.errorMessage ?? null,
+    errorMessage,
     saveState: draft?.saveState ?? "idle",
     isFocused,
     handleChangeText,
     handleFocus,
-    handleBlur,
+    handleBlur: () => setIsFocused(false),
     retrySave: () => handleChangeText(text),
   };
 }

@@ -30,6 +30,7 @@ const MAX_LARGE_TEXT_LENGTH = 7;
 
 function useReadingEntry(editor: StepResponseEditor, field: "value_num" | "initial_num") {
   return useNumberEntry({
+    label: editor.step.label,
     value: editor.content[field],
     baseRev: editor.baseRev,
     unit: editor.step.unit,

@@ -16,6 +16,7 @@ interface StepNoteProps {
 /** Takes the focus if it mounts empty, which happens only when the user adds a note. */
 export function StepNote({ editor, onEdit }: StepNoteProps) {
   const entry = useTextEntry({
+    label: `The note for ${editor.step.label}`,
     value: editor.content.note,
     baseRev: editor.baseRev,
     save: (note, baseRev) => {

@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
 import { pressButton, typeInInput } from "@test/support/screenActions";
 import { FIXED_AIRFLOW_STEP, renderTestRun } from "@test/support/renderTestRun";
@@ -18,6 +18,29 @@ describe("moving between items", () => {
     await typeInInput("Airflow", "450");
     await pressButton("Next: SD-2");
     expect(await screen.findByLabelText("Airflow")).toHaveDisplayValue("");
+  });
+
+  test("Next reports a reading that is invalid", async () => {
+    await renderTestRun();
+    await typeInInput("Airflow", "-5");
+    await pressButton("Next: SD-2");
+    expect(await screen.findByText(/^Airflow was not saved. This value/)).toBeOnTheScreen();
+  });
+
+  test("Next reports a reading whose save fails afterwards", async () => {
+    const { adapters, store } = await renderTestRun();
+    const database = store.dispatch((_dispatch, _state, services) => services.session.database);
+    let resumeDatabase;
+    void database.read(() => new Promise((resolve) => (resumeDatabase = resolve)));
+    await typeInInput("Airflow", "450");
+    await pressButton("Next: SD-2");
+
+    adapters.databases.setStatementHook((sql) => {
+      if (sql === "COMMIT") throw new Error("database or disk is full");
+    });
+    await act(async () => resumeDatabase());
+
+    expect(await screen.findByText(/^Airflow was not saved/)).toBeOnTheScreen();
   });
 
   test("Previous shows the reading that was typed before Next", async () => {

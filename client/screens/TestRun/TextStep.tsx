@@ -10,6 +10,7 @@ import { useEntryInput } from "./useEntryInput";
 export function TextStep({ editor, commands, children }: StepBodyProps) {
   const { step, stepIndex } = editor;
   const entry = useTextEntry({
+    label: step.label,
     value: editor.content.value_text ?? "",
     baseRev: editor.baseRev,
     save: (text, baseRev) => editor.saveEntry({ value_text: text || null }, baseRev),

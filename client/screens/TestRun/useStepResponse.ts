@@ -8,6 +8,7 @@ import {
 } from "@/domain/entities";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { SaveState } from "@/hooks/useFieldEntry";
+import { useUnsavedReport } from "@/hooks/useUnsavedReport";
 import { describeError } from "@/lib/api/errorMessages";
 import type { ResponseEdit } from "@/lib/database";
 import { attachPhoto, detachPhoto, saveResponses } from "@/store/openProject/editThunks";
@@ -41,6 +42,7 @@ export function useStepResponse(step: Step, stepIndex: number): StepResponseEdit
     actionState: "idle",
     actionError: null,
   });
+  const reportIfUnmounted = useUnsavedReport(step.label, action.actionError);
   const target = { nodeId, step, baseRev: response?.base_rev ?? null };
 
   function saveEntry(changes: ResponseChanges, baseRev: number | null) {
@@ -52,6 +54,7 @@ export function useStepResponse(step: Step, stepIndex: number): StepResponseEdit
   async function trackAction(write: Promise<void>) {
     const actionError = await write.then(() => null, describeError);
     setAction({ actionState: actionError === null ? "saved" : "not_saved", actionError });
+    reportIfUnmounted(actionError);
     return actionError === null;
   }
 

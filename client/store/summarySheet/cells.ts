@@ -33,6 +33,8 @@ export interface CellEdit {
   naMark?: Pick<DisplayedResponse, "na" | "na_reason">;
 }
 
+export const CLEARED_NA_MARK = { na: false, na_reason: "" };
+
 export interface SheetPermissions {
   canEditReadings: boolean;
   canEditDesignValues: boolean;

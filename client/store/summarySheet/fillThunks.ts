@@ -4,6 +4,7 @@ import { computeFillSeries, type FillPlan, type FillWrite } from "@/domain/fill"
 
 import type { AppState, AppThunk } from "../types";
 import {
+  CLEARED_NA_MARK,
   getResponseField,
   isNegativeAllowed,
   saveCells,
@@ -32,8 +33,6 @@ export interface FillPreview {
   cells: SheetCell[];
   plan: FillPlan;
 }
-
-const CLEARED_NA_MARK = { na: false, na_reason: "" };
 
 function selectFillPreview(state: AppState, request: FillRequest): FillPreview {
   const { column, nodeIds, increment, overwrite } = request;
