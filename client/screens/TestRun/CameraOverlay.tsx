@@ -29,6 +29,7 @@ interface CameraOverlayProps {
 /** Stays open after a capture, so that several photos of one step take one tap each. */
 export function CameraOverlay({ title, photoCount, onCapture, onClose }: CameraOverlayProps) {
   const cameraRef = useRef<CameraView>(null);
+  const isCloseRequestedRef = useRef(false);
   const [cameraState, setCameraState] = useState<"starting" | "ready" | "unavailable">("starting");
   const [captureState, setCaptureState] = useState<"idle" | "saving" | "saved" | "failed">("idle");
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -36,17 +37,25 @@ export function CameraOverlay({ title, photoCount, onCapture, onClose }: CameraO
   const canCapture = cameraState === "ready" && captureState !== "saving" && !isAtLimit;
 
   async function handleCapture() {
+    isCloseRequestedRef.current = false;
     setCaptureState("saving");
     const picture = await cameraRef.current?.takePictureAsync().catch(() => undefined);
     const isSaved = picture !== undefined && (await onCapture(picture.uri));
     setCaptureState(isSaved ? "saved" : "failed");
+    if (isSaved && isCloseRequestedRef.current) onClose();
+  }
+
+  /** Unmounting CameraView cancels a capture, so closing waits until the photo is stored. */
+  function handleClose() {
+    if (captureState === "saving") isCloseRequestedRef.current = true;
+    else onClose();
   }
 
   return (
     <MediaOverlay
       title={title}
       subtitle={`${photoCount} of ${MAX_PHOTOS_PER_RESPONSE} photos`}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <>
           <View style={styles.footerSide}>
@@ -72,7 +81,7 @@ export function CameraOverlay({ title, photoCount, onCapture, onClose }: CameraO
             </View>
           </SpringPressable>
           <View style={[styles.footerSide, styles.footerEnd]}>
-            <AppButton label="Done" size="compact" onPress={onClose} />
+            <AppButton label="Done" size="compact" onPress={handleClose} />
           </View>
         </>
       }

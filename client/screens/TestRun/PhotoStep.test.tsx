@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fakeCamera } from "@test/support/jest/fakeExpoCamera";
 import { pressButton } from "@test/support/screenActions";
@@ -44,6 +44,28 @@ describe("a photo step", () => {
     await pressButton("Take photo for Nameplate");
     await pressButton("Capture photo");
     expect(await screen.findByText("Photo not saved")).toBeOnTheScreen();
+  });
+
+  test("keeps the camera mounted when Done is pressed during a capture", async () => {
+    await renderPhotoStep();
+    fakeCamera.createPhoto = () => new Promise(() => {});
+    await pressButton("Take photo for Nameplate");
+    await pressButton("Capture photo");
+    await pressButton("Done");
+    expect(screen.getByTestId("camera")).toBeOnTheScreen();
+  });
+
+  test("closes the camera once the capture that Done waited for is saved", async () => {
+    const { adapters } = await renderPhotoStep();
+    let finishCapture;
+    fakeCamera.createPhoto = () => new Promise((resolve) => (finishCapture = resolve));
+    await pressButton("Take photo for Nameplate");
+    await pressButton("Capture photo");
+    await pressButton("Done");
+
+    await act(async () => finishCapture(adapters.files.createCapturedPhoto()));
+
+    await waitFor(() => expect(screen.queryByTestId("camera")).toBeNull());
   });
 
   test("turns the torch on", async () => {

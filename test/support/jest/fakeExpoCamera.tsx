@@ -6,7 +6,7 @@ import { View } from "react-native";
 export const fakeCamera = {
   permissionStatus: "granted" as "granted" | "denied",
   /** Returns the uri of the captured file. */
-  createPhoto(): string {
+  createPhoto(): string | Promise<string> {
     throw new Error("fakeCamera.createPhoto is not set");
   },
 };
@@ -31,7 +31,7 @@ export function CameraView({
   ...props
 }: CameraViewProps & { ref: Ref<unknown> }) {
   useImperativeHandle(ref, () => ({
-    takePictureAsync: async () => ({ uri: fakeCamera.createPhoto() }),
+    takePictureAsync: async () => ({ uri: await fakeCamera.createPhoto() }),
   }));
   useEffect(() => onCameraReady?.(), [onCameraReady]);
   return <View testID="camera" {...props} />;
