@@ -25,6 +25,10 @@ export const sessionSlice = createSlice({
     sessionExpired(state) {
       state.isExpired = true;
     },
+    /** A 401 for the previous token can arrive after a new sign-in. */
+    tokenAccepted(state) {
+      state.isExpired = false;
+    },
     accountChanged(state, action: PayloadAction<Account>) {
       state.account = action.payload;
     },
@@ -42,6 +46,7 @@ export const {
   sessionEnded,
   sessionRestoreFailed,
   sessionExpired,
+  tokenAccepted,
   accountChanged,
 } = sessionSlice.actions;
 export const { selectSessionStatus, selectAccount, selectIsAuthor, selectIsSessionExpired } =

@@ -1,5 +1,11 @@
 import { createApiClient } from "@/lib/api/apiClient";
-import { deleteUserData, listProjects, listSettings, openUserDatabase } from "@/lib/database";
+import {
+  deleteUserData,
+  listProjects,
+  listSettings,
+  openUserDatabase,
+  type UserDatabase,
+} from "@/lib/database";
 
 import { authorApi } from "../authorApi";
 import { loadPreferences } from "../preferences";
@@ -43,7 +49,20 @@ function openSession({ token, account }: StoredSession): AppThunk {
   };
 }
 
-/** Stops all network work and closes the database. The user's data is deleted only if synced. */
+async function readUnsyncedData(database: UserDatabase): Promise<UnsyncedData> {
+  const drafts = await listSettings(database, DRAFT_KEY_PREFIX);
+  const projects = await listProjects(database);
+  return { changeCount: countUnsyncedChanges(projects), draftCount: Object.keys(drafts).length };
+}
+
+/** Closes database, and deletes the user's data only if all of it is known to be synced. */
+async function releaseDatabase(database: UserDatabase): Promise<void> {
+  const unsynced = await readUnsyncedData(database).catch(() => null);
+  if (unsynced?.changeCount === 0 && unsynced.draftCount === 0) await deleteUserData(database);
+  else await database.close();
+}
+
+/** Stops all network work and releases the database. */
 function closeSession(): AppThunk {
   return async (dispatch, _getState, services) => {
     const session = services.getSession();
@@ -51,13 +70,12 @@ function closeSession(): AppThunk {
     session.abortController.abort();
     await session.syncTasks.waitUntilIdle();
 
-    const { changeCount, draftCount } = await dispatch(countUnsyncedData());
     await removeStoredSession(services.adapters);
     services.session = null;
     dispatch(sessionEnded());
     dispatch(authorApi.util.resetApiState());
-    if (changeCount + draftCount === 0) await deleteUserData(session.database);
-    else await session.database.close();
+    // No edit can start without a session, so none can follow the count.
+    await releaseDatabase(session.database);
     await services.adapters.files.clearImageCache();
   };
 }
@@ -113,10 +131,5 @@ export function signOut(): AppThunk {
 }
 
 export function countUnsyncedData(): AppThunk<Promise<UnsyncedData>> {
-  return async (_dispatch, _getState, services) => {
-    const { database } = services.getSession();
-    const drafts = await listSettings(database, DRAFT_KEY_PREFIX);
-    const projects = await listProjects(database);
-    return { changeCount: countUnsyncedChanges(projects), draftCount: Object.keys(drafts).length };
-  };
+  return async (_dispatch, _getState, services) => readUnsyncedData(services.getSession().database);
 }

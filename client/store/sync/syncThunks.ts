@@ -11,7 +11,7 @@ import {
 import { refreshFreeStorage } from "../device";
 import { selectProject } from "../projects/projectsSlice";
 import { reloadProjects } from "../projects/projectThunks";
-import { sessionExpired } from "../session/sessionSlice";
+import { sessionExpired, tokenAccepted } from "../session/sessionSlice";
 import type { AppThunk } from "../types";
 import { createSyncContext } from "./syncContext";
 import { downloadFinished, downloadStarted, syncFinished, syncStarted } from "./syncSlice";
@@ -32,6 +32,7 @@ function settleOperation(operation: Promise<unknown>): AppThunk<Promise<Failure 
   return async (dispatch, _getState, { adapters }) => {
     try {
       await operation.finally(() => dispatch(reloadProjects()));
+      dispatch(tokenAccepted());
       return null;
     } catch (error) {
       const failure = toFailure(error);
