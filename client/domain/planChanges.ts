@@ -25,7 +25,11 @@ const PROPERTY_READERS: [StepProperty, (step: Step) => unknown][] = [
   ["required", (step) => step.required],
   ["choices", (step) => step.choices],
   ["initial_reading", (step) => step.records_initial],
-  ["calculation", ({ calculation: c }) => c && [c.operation, c.input_keys, c.factor]],
+  [
+    "calculation",
+    ({ calculation }) =>
+      calculation && [calculation.operation, calculation.input_keys, calculation.factor],
+  ],
 ];
 
 function findChangedProperties(previousStep: Step, step: Step): StepProperty[] {

@@ -1,6 +1,6 @@
 import { buildStep } from "@test/support/entityBuilders";
 
-import { findBrokenCalculation, needsNewKey, placeStep } from "./stepEdits";
+import { findBrokenCalculation, needsNewKey, insertStep } from "./stepEdits";
 
 const supply = buildStep({ step_key: "supply", unit: "CFM" });
 const exhaust = buildStep({ step_key: "exhaust" });
@@ -22,8 +22,8 @@ test.each([
   expect(findBrokenCalculation(steps)).toBe(total);
 });
 
-test("placeStep moves an existing step to the index", () => {
-  expect(placeStep([supply, exhaust, total], supply, 1)).toEqual([exhaust, supply, total]);
+test("insertStep moves an existing step to the index", () => {
+  expect(insertStep([supply, exhaust, total], supply, 1)).toEqual([exhaust, supply, total]);
 });
 
 test.each([

@@ -16,7 +16,7 @@ export function removeStep(steps: readonly Step[], stepKey: string): Step[] {
 }
 
 /** Adds step, or replaces the one with its step_key, so that it ends up at index. */
-export function placeStep(steps: readonly Step[], step: Step, index: number): Step[] {
+export function insertStep(steps: readonly Step[], step: Step, index: number): Step[] {
   const otherSteps = removeStep(steps, step.step_key);
   return [...otherSteps.slice(0, index), step, ...otherSteps.slice(index)];
 }

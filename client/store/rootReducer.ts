@@ -20,7 +20,7 @@ const combinedReducer = combineReducers({
 
 export type AppState = ReturnType<typeof combinedReducer>;
 
-/** When a session ends, only the state that belongs to no user is kept. */
+/** sessionEnded resets every slice except device, and authorApi, which has its own reset. */
 export function rootReducer(state: AppState | undefined, action: UnknownAction): AppState {
   if (state && sessionEnded.match(action)) {
     return combinedReducer({ device: state.device, authorApi: state.authorApi }, action);

@@ -39,7 +39,7 @@ async function checkPortsAreFree(): Promise<void> {
   }
 }
 
-function toShellCommand(command: Command): string {
+function formatShellCommand(command: Command): string {
   return ["exec", ...command.map((word) => JSON.stringify(word))].join(" ");
 }
 
@@ -61,7 +61,7 @@ function listProcesses(serverEnvironment: NodeJS.ProcessEnv) {
   return [
     ...Object.entries(serverCommands).map(([name, command]) => ({
       name,
-      command: toShellCommand(command),
+      command: formatShellCommand(command),
       ...serverOptions,
     })),
     {
@@ -79,7 +79,7 @@ function listProcesses(serverEnvironment: NodeJS.ProcessEnv) {
   ];
 }
 
-async function start(): Promise<void> {
+async function startProcesses(): Promise<void> {
   await checkPortsAreFree();
   mkdirSync(DATA_DIRECTORY, { recursive: true });
   const environment = buildServerEnvironment(DEV_SETTINGS);
@@ -100,7 +100,7 @@ async function start(): Promise<void> {
   await result.catch(() => (process.exitCode = 1));
 }
 
-start().catch((error: Error) => {
+startProcesses().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -25,7 +25,7 @@ import { selectNode, selectRollup } from "@/store/openProject/selectors";
 import { describeTreeRow } from "./describeTreeRow";
 
 const INDENT_WIDTH = 18;
-/** Deeper rows stop indenting, so that their text keeps its room on a small phone. */
+/** Deeper rows stop indenting, so that their text stays wide enough on a small phone. */
 const MAX_INDENT_LEVEL = 4;
 const TOGGLE_WIDTH = 42;
 const RING_SIZE = 32;

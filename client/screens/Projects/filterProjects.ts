@@ -13,7 +13,7 @@ export const EMPTY_PROJECT_FILTERS: ProjectFilters = {
   status: null,
 };
 
-/** Work that is under way comes first, and finished work last. */
+/** The sort order of the project list, by status. */
 const STATUS_ORDER: ProjectStatus[] = ["in_progress", "assigned", "submitted", "draft", "complete"];
 
 function compareProjects(left: Project, right: Project): number {

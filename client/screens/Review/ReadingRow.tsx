@@ -48,7 +48,7 @@ export function ReadingRow({ row, onPress }: ReadingRowProps) {
   ];
   const calculationCaption = step.input === "calculated" ? "Calculated" : null;
   const caption = response ? describeEntry(response) : calculationCaption;
-  const spokenParts = [
+  const accessibilityLabelParts = [
     getItemTitle(item),
     step.label,
     `${value.text ?? describeBlankReading(reading)} ${value.suffix}`.trim(),
@@ -65,7 +65,7 @@ export function ReadingRow({ row, onPress }: ReadingRowProps) {
   return (
     <View style={[styles.card, { backgroundColor: colors.card }, isLastInGroup && styles.lastCard]}>
       <RowPressable
-        accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
+        accessibilityLabel={accessibilityLabelParts.filter(Boolean).join(", ")}
         onPress={() => onPress(row.key)}
         style={[styles.row, { borderTopColor: colors.divider }]}
       >

@@ -25,7 +25,7 @@ interface ReviewActionsProps {
   onShare(): void;
 }
 
-function listOpenPoints(counts: ReviewCounts): string[] {
+function listUnresolvedCounts(counts: ReviewCounts): string[] {
   const { flagged_count, incomplete_item_count, open_deficiency_count, late_count } = counts;
   return [
     flagged_count > 0 && `${formatCount(flagged_count, "reading")} out of tolerance`,
@@ -33,7 +33,7 @@ function listOpenPoints(counts: ReviewCounts): string[] {
     open_deficiency_count > 0 &&
       formatCount(open_deficiency_count, "open deficiency", "open deficiencies"),
     late_count > 0 && formatCount(late_count, "late answer"),
-  ].filter((point) => point !== false);
+  ].filter((line) => line !== false);
 }
 
 export function ReviewActions({
@@ -55,12 +55,12 @@ export function ReviewActions({
   async function handleComplete() {
     // This is the version on screen at the tap, so results that arrive during the dialog get a 409.
     const { id: projectId, version } = project;
-    const openPoints = listOpenPoints(counts);
+    const unresolvedCounts = listUnresolvedCounts(counts);
     const outcome = "The readings are locked, and the report is no longer marked Draft.";
     const isConfirmed = await confirm({
       title: "Mark this project complete?",
-      message: openPoints.length > 0 ? `${outcome} The project still has:` : outcome,
-      details: openPoints,
+      message: unresolvedCounts.length > 0 ? `${outcome} The project still has:` : outcome,
+      details: unresolvedCounts,
       confirmLabel: "Mark complete",
       icon: "check-circle",
     });

@@ -26,7 +26,7 @@ export function DownloadedProjectRow({ project, byteCount }: DownloadedProjectRo
   const isBlocked = project.unsynced_count > 0;
   const sizePrefix = byteCount === undefined ? "" : `${formatByteCount(byteCount)} · `;
 
-  async function offerSync() {
+  async function confirmOpeningSync() {
     const isConfirmed = await confirm({
       title: "Sync before removing",
       message: `${project.name} has ${describeSyncState(project)}, which would be lost.`,
@@ -63,7 +63,7 @@ export function DownloadedProjectRow({ project, byteCount }: DownloadedProjectRo
           size={20}
           color={isBlocked ? "textMuted" : "danger"}
           accessibilityLabel={`Remove ${project.name}`}
-          onPress={isBlocked ? offerSync : confirmAndRemove}
+          onPress={isBlocked ? confirmOpeningSync : confirmAndRemove}
         />
       }
     />

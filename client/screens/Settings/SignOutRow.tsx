@@ -17,7 +17,8 @@ function buildConfirmation({ changeCount, draftCount }: UnsyncedData): Confirmat
   }
   return {
     title: "You have unsynced work",
-    message: `It stays on this device, but nobody else sees it until you sign in here again and sync.`,
+    message:
+      "It stays on this device, but nobody else sees it until you sign in here again and sync.",
     details: [
       ...(changeCount > 0 ? [formatCount(changeCount, "unsynced change")] : []),
       ...(draftCount > 0 ? [formatCount(draftCount, "template draft")] : []),

@@ -19,7 +19,7 @@ import { EntryLayout } from "./EntryLayout";
 import { OutletCard } from "./OutletCard";
 import { ResponsesGate } from "./ResponsesGate";
 import { useLockedCellNotice } from "./useLockedCellNotice";
-import { useVisibleParts } from "./useSheetViewport";
+import { useVisibleSections } from "./useSheetViewport";
 
 export const BALANCE_TITLE = "Balance";
 
@@ -68,7 +68,7 @@ export function BalanceView({
   const field = chosenField ?? (step.records_initial && hasUnreadOutlet ? "initial" : "measured");
   const [storedSession, setSession] = useState<EditSession | null>(null);
   const session = canEnter ? storedSession : null;
-  const parts = useVisibleParts(session !== null);
+  const sections = useVisibleSections(session !== null);
 
   const outletsByNodeId = new Map(outlets.map((outlet) => [outlet.nodeId, outlet]));
   const rowsByNodeId = new Map(branch.rows.map((row) => [row.nodeId, row]));
@@ -93,7 +93,7 @@ export function BalanceView({
       subtitle={`${parentName} · ${step.label}`}
       onLeadingPress={navigation.goBack}
     >
-      {parts.showsTabs ? selectors : null}
+      {sections.showsTabs ? selectors : null}
     </DetailHeader>
   );
 
@@ -119,7 +119,7 @@ export function BalanceView({
   ) : null;
 
   return (
-    <EntryLayout header={parts.showsTitle ? header : null} footer={footer}>
+    <EntryLayout header={sections.showsTitle ? header : null} footer={footer}>
       <ResponsesGate status={responsesStatus}>
         <View style={styles.fill} onLayout={() => scrollToRow(listRef.current, editedIndex)}>
           <FlashList

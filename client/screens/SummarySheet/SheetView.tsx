@@ -18,7 +18,7 @@ import { SheetGrid } from "./SheetGrid";
 import { SIDE_PANEL_WIDTH, SidePanel } from "./SheetPanel";
 import { TemplateTabs } from "./TemplateTabs";
 import { useSheet } from "./useSheet";
-import { useIsLandscapePhone, useVisibleParts } from "./useSheetViewport";
+import { useIsLandscapePhone, useVisibleSections } from "./useSheetViewport";
 
 export const SHEET_TITLE = "Summary sheet";
 
@@ -39,7 +39,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
   const sheet = useSheet(projectId, tab);
   const { selection, editCell, clearSelection } = sheet.sheetSelection;
   const editedCell = selection?.mode === "edit" ? selection : null;
-  const parts = useVisibleParts(editedCell !== null);
+  const sections = useVisibleSections(editedCell !== null);
 
   const templateId = tab.version.template_id;
   const hasColumns = tab.numericSteps.length > 0;
@@ -80,7 +80,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
       onLeadingPress={navigation.goBack}
       actions={headerAction}
     >
-      {parts.showsTabs && !hasSidePanel ? tabSelector : null}
+      {sections.showsTabs && !hasSidePanel ? tabSelector : null}
     </DetailHeader>
   );
 
@@ -124,7 +124,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
   return (
     <EntryLayout
       isFullWidth
-      header={parts.showsTitle ? header : null}
+      header={sections.showsTitle ? header : null}
       footer={editor ?? (!hasSidePanel && panel)}
     >
       <View style={styles.body}>
@@ -138,7 +138,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
                 permissions={sheet.permissions}
                 sheetSelection={sheet.sheetSelection}
                 previewValuesByRowIndex={sheet.previewValuesByRowIndex}
-                showsTotals={parts.showsTotals}
+                showsTotals={sections.showsTotals}
                 events={sheet.events}
               />
             </ResponsesGate>

@@ -3,10 +3,10 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 const LANDSCAPE_PHONE_MAX_HEIGHT = 500;
 
-/** The height above the keyboard that each part needs to leave a few rows in view. */
+/** The height above the keyboard that each section needs to leave a few rows in view. */
 const MIN_HEIGHTS = { tabs: 620, totals: 470, title: 340 };
 
-export interface VisibleParts {
+export interface VisibleSections {
   showsTitle: boolean;
   showsTabs: boolean;
   showsTotals: boolean;
@@ -17,8 +17,8 @@ export function useIsLandscapePhone(): boolean {
   return width > height && height < LANDSCAPE_PHONE_MAX_HEIGHT;
 }
 
-/** While a cell is edited, parts of the screen give way so that the cell stays visible. */
-export function useVisibleParts(isEditing: boolean): VisibleParts {
+/** While a cell is edited, sections are hidden so that the cell stays in the viewport. */
+export function useVisibleSections(isEditing: boolean): VisibleSections {
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const availableHeight = isEditing ? height - keyboardHeight : Infinity;

@@ -42,7 +42,7 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
   const value = describeValue(merged, step, locale);
   const isValueNamed =
     value !== null && value.length <= MAX_BUTTON_VALUE_LENGTH && values[0] !== values[1];
-  const keptParts = [
+  const mergeNotes = [
     merged.photo_ids.length > 0 && !hasTooManyPhotos && "Photos from both versions are kept.",
     (item.payload.deficiency_status === null) !== (serverCopy.deficiency_status === null) &&
       "The deficiency is kept with either pick.",
@@ -85,9 +85,9 @@ export function ConflictCard({ conflict }: ConflictCardProps) {
       {merged.photo_ids.length > 0 && !hasTooManyPhotos && (
         <PhotoStrip projectId={item.project_id} photoIds={merged.photo_ids} title={title} />
       )}
-      {keptParts.length > 0 && (
+      {mergeNotes.length > 0 && (
         <AppText variant="secondary" color="textMuted">
-          {keptParts.join(" ")}
+          {mergeNotes.join(" ")}
         </AppText>
       )}
       <AppButton

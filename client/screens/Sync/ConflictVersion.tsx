@@ -58,7 +58,7 @@ export function ConflictVersion({
       ]}
     >
       <View style={styles.titleRow}>
-        <AppText variant="caption" weight="bold" color="textMuted" style={styles.shrinking}>
+        <AppText variant="caption" weight="bold" color="textMuted" style={styles.sideLabel}>
           {SIDE_LABELS[side]}
         </AppText>
         <AppIcon
@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1 },
   titleRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  shrinking: { flexShrink: 1 },
+  sideLabel: { flexShrink: 1 },
   byline: { marginTop: "auto", paddingTop: spaceScale.xxs },
 });

@@ -21,7 +21,7 @@ export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
   const dispatchAndReport = useReportingDispatch();
   const { project } = queue;
   const projectId = project.id;
-  const isSubmitHeld = project.conflict_count + project.failed_count > 0;
+  const isSubmitBlocked = project.conflict_count + project.failed_count > 0;
   const waitingCount = countQueueItems([queue]).pendingCount - (project.is_submit_queued ? 1 : 0);
 
   return (
@@ -50,7 +50,7 @@ export function ProjectQueueStatus({ queue }: ProjectQueueStatusProps) {
           icon="send"
           title="Submit queued"
           message={
-            isSubmitHeld
+            isSubmitBlocked
               ? "It goes out once the changes above are settled."
               : "It goes out at the next sync."
           }

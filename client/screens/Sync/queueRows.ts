@@ -32,12 +32,12 @@ export function countQueueItems(queues: readonly ProjectSyncQueue[]): QueueCount
   return counts;
 }
 
-/** Within a project, what needs the user's decision comes first. */
+/** Within a project, conflicts and refused items come before the pending count. */
 export function buildQueueRows(queues: readonly ProjectSyncQueue[]): QueueRow[] {
   return queues.flatMap((queue): QueueRow[] => [
     { type: "heading", key: `heading:${queue.project.id}`, queue },
     ...queue.conflicts.map((conflict): QueueRow => {
-      // A newer server revision is a new question, so it resets the card's selection.
+      // The key includes server_rev, so that a newer server revision resets the card's selection.
       const key = `${conflict.item.id}:${conflict.serverCopy.server_rev}`;
       return { type: "conflict", key, conflict };
     }),

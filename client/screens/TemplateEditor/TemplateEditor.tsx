@@ -52,15 +52,15 @@ export function TemplateEditor({ template, storedDraft }: TemplateEditorProps) {
     if (saved?.outdatedProjects.length === 0 && navigation.isFocused()) navigation.goBack();
   }, [saved, navigation]);
 
-  function submitAfter(seenTemplate: CatalogueTemplate | null) {
+  function submitWithBase(baseTemplate: CatalogueTemplate | null) {
     setIsComparing(false);
-    void form.handleSubmit((values) => saveTemplate(values, seenTemplate))();
+    void form.handleSubmit((values) => saveTemplate(values, baseTemplate))();
   }
 
   function handleSave() {
     Keyboard.dismiss();
     if (hasConflict) setIsComparing(true);
-    else submitAfter(base);
+    else submitWithBase(base);
   }
 
   function handleUseNewerVersion() {
@@ -141,7 +141,7 @@ export function TemplateEditor({ template, storedDraft }: TemplateEditorProps) {
         <NewerVersionSheet
           base={base}
           newer={template}
-          onSaveDraft={() => submitAfter(template)}
+          onSaveDraft={() => submitWithBase(template)}
           onUseNewer={handleUseNewerVersion}
           onClose={() => setIsComparing(false)}
         />

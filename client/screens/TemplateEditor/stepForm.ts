@@ -2,7 +2,7 @@ import type { Control } from "react-hook-form";
 
 import { isNumericStep } from "@/domain/calculations";
 import type { NumberLocale, Step, Tolerance } from "@/domain/entities";
-import { findBrokenCalculation, placeStep } from "@/domain/stepEdits";
+import { findBrokenCalculation, insertStep } from "@/domain/stepEdits";
 import { StepFieldReader } from "./StepFieldReader";
 import { stepFieldsSchema, type StepFormValues } from "./stepFormValues";
 
@@ -42,7 +42,7 @@ export function createStepFormSchema(step: Step, steps: readonly Step[], locale:
     const { label, input, index } = fields;
     const typedFields = new StepFieldReader(fields, locale, addIssue).readFields();
     const editedStep = { ...UNUSED_FIELDS, id, step_key, label, input, ...typedFields };
-    const nextSteps = placeStep(steps, editedStep, index);
+    const nextSteps = insertStep(steps, editedStep, index);
     const brokenStep = findBrokenCalculation(nextSteps);
     if (brokenStep === editedStep) {
       addIssue("input_keys", "Each input must come before this step.");

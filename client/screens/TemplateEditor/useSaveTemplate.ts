@@ -36,10 +36,10 @@ export function useSaveTemplate() {
   async function finishSave(template: CatalogueTemplate, base: CatalogueTemplate | null) {
     // The version is saved. A draft that outlives it is offered again, and can be discarded.
     await dispatch(removeTemplateDraft(base?.id)).catch(() => undefined);
-    const offer = base && (await listOutdatedProjects(template.id));
-    const outdatedProjects = offer?.data?.projects ?? [];
+    const outdatedResult = base && (await listOutdatedProjects(template.id));
+    const outdatedProjects = outdatedResult?.data?.projects ?? [];
     const message = base ? `Version ${template.latest_version.number} saved` : "Template created";
-    if (offer?.error) {
+    if (outdatedResult?.error) {
       showToast({ tone: "info", message: `${message}. Update projects from their menus.` });
     } else if (outdatedProjects.length === 0) {
       showToast({ message });

@@ -53,7 +53,7 @@ export function useTemplateForm(
     defaultValues: storedDraft?.values ?? getTemplateValues(template),
   });
 
-  // With nothing to lose, the editor follows a version that another author saves.
+  // While hasChanges is false, base follows a version that another author saves.
   if (!hasChanges && base?.latest_version.id !== template?.latest_version.id) setBase(template);
 
   useEffect(

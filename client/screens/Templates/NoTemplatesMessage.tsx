@@ -24,15 +24,15 @@ export function NoTemplatesMessage({
   const isOnline = useAppSelector(selectIsOnline);
   const hasSynced = useAppSelector(selectLastSyncedAt) !== null;
   const { isSyncing, failure } = useAppSelector(selectSyncState);
-  const isNarrowed = filters.searchText !== "" || filters.workType !== null;
+  const isFiltered = filters.searchText !== "" || filters.workType !== null;
 
-  if (isNarrowed || filters.showsArchived) {
+  if (isFiltered || filters.showsArchived) {
     return (
       <EmptyListMessage
-        icon={isNarrowed ? "search" : "archive"}
-        title={isNarrowed ? "No templates match" : "No archived templates"}
+        icon={isFiltered ? "search" : "archive"}
+        title={isFiltered ? "No templates match" : "No archived templates"}
         message={
-          isNarrowed
+          isFiltered
             ? "Try another name or work type."
             : "A template that you archive is kept here."
         }

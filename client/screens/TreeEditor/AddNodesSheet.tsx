@@ -35,7 +35,7 @@ export function AddNodesSheet({ parents, onClose }: AddNodesSheetProps) {
   const kinds = getAllowedChildKinds(parents[0]?.kind ?? null).filter((kind) =>
     parents.every((parent) => getAllowedChildKinds(parent.kind).includes(kind)),
   );
-  const usualKind =
+  const defaultKind =
     parents.length === 0 ? "system" : kinds.includes("point") ? "point" : "equipment";
 
   function handleSubmit(result: NodeFormResult) {
@@ -56,7 +56,7 @@ export function AddNodesSheet({ parents, onClose }: AddNodesSheetProps) {
       subtitle={describeDestination(parents)}
       sections={["kind", "label", "range", "template"]}
       kinds={kinds}
-      defaultValues={{ kind: usualKind }}
+      defaultValues={{ kind: defaultKind }}
       getSubmitLabel={(tagCount) => `Add ${formatCount(tagCount * parentIds.length, "item")}`}
       onSubmit={handleSubmit}
       onClose={onClose}

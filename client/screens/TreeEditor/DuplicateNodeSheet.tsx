@@ -12,14 +12,18 @@ interface DuplicateNodeSheetProps {
 export function DuplicateNodeSheet({ node, onClose }: DuplicateNodeSheetProps) {
   const dispatch = useAppDispatch();
   const title = getNodeTitle(node);
-  const markCopy = (text: string) => (text === title ? `${text} copy` : text);
+  const appendCopySuffix = (text: string) => (text === title ? `${text} copy` : text);
 
   return (
     <NodeFormSheet
       title={`Duplicate ${title}`}
       subtitle="Copies everything inside it, with templates and design values but no readings."
       sections={["label"]}
-      defaultValues={{ kind: node.kind, name: markCopy(node.name), tag: markCopy(node.tag) }}
+      defaultValues={{
+        kind: node.kind,
+        name: appendCopySuffix(node.name),
+        tag: appendCopySuffix(node.tag),
+      }}
       getSubmitLabel={() => "Duplicate"}
       onSubmit={({ name, tag }) => dispatch(duplicateSubtree(node, { name: name || tag, tag }))}
       onClose={onClose}

@@ -9,7 +9,7 @@ import { countResponsesUnder, deleteNodes } from "@/store/openProject/treeEditTh
 import { describeNodes } from "./nodePresentation";
 import { useErrorToast } from "@/hooks/useErrorToast";
 
-function describeLoss(descendantCount: number, responseCount: number): string {
+function describeDeletion(descendantCount: number, responseCount: number): string {
   const descendants =
     descendantCount > 0
       ? `This also deletes the ${formatCount(descendantCount, "item")} inside. `
@@ -33,7 +33,7 @@ export function useDeleteNodes(): (nodes: EquipmentNode[]) => void {
     const descendantCount = nodeIds.flatMap((nodeId) => getDescendants(tree, nodeId)).length;
     const isConfirmed = await confirm({
       title: `Delete ${describeNodes(nodes)}?`,
-      message: describeLoss(descendantCount, await dispatch(countResponsesUnder(nodeIds))),
+      message: describeDeletion(descendantCount, await dispatch(countResponsesUnder(nodeIds))),
       confirmLabel: "Delete",
       isDestructive: true,
     });

@@ -57,7 +57,8 @@ export const syncSlice = createSlice({
     },
     /** A project shows only its latest notice. */
     noticeReceived(state, { payload: notice }: PayloadAction<SyncNotice>) {
-      state.notices = [notice, ...state.notices.filter((n) => n.projectId !== notice.projectId)];
+      const otherNotices = state.notices.filter(({ projectId }) => projectId !== notice.projectId);
+      state.notices = [notice, ...otherNotices];
     },
     noticeDismissed(state, { payload: projectId }: PayloadAction<string>) {
       state.notices = state.notices.filter((notice) => notice.projectId !== projectId);
