@@ -1,18 +1,11 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-import type { DatabaseStorage, SqlValue } from "./adapters";
+import type { DatabaseStorage } from "./adapters";
+import { createSqlConnection } from "./sqlConnection";
 
 export const databaseStorage: DatabaseStorage = {
-  async open(name) {
-    // Without useNewConnection, every caller shares one native connection and its transactions.
-    const database = await openDatabaseAsync(name, { useNewConnection: true });
-    return {
-      execute: (sql) => database.execAsync(sql),
-      run: (sql, parameters) => database.runAsync(sql, parameters),
-      getAll: <Row>(sql: string, parameters: SqlValue[]) =>
-        database.getAllAsync<Row>(sql, parameters),
-      close: () => database.closeAsync(),
-    };
-  },
+  // Without useNewConnection, every caller shares one native connection and its transactions.
+  open: async (name) =>
+    createSqlConnection(await openDatabaseAsync(name, { useNewConnection: true })),
   remove: (name) => deleteDatabaseAsync(name),
 };
