@@ -66,10 +66,12 @@ export const browserFileStorage: FileStorage = {
     return { status: response.status, body: await response.text() };
   },
 
-  async download({ url, headers, signal }, path) {
+  async download({ url, headers, signal, validateBody }, path) {
     const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-    await writeFile(path, await response.blob());
+    const contents = await response.blob();
+    validateBody?.(new Uint8Array(await contents.arrayBuffer()));
+    await writeFile(path, contents);
   },
 
   // Images are shown from object URLs, which the browser does not cache.

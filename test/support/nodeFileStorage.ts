@@ -59,10 +59,12 @@ export function createNodeFileStorage(directory: string, send: typeof fetch): No
       onProgress?.(bytes.length);
       return { status: response.status, body: await response.text() };
     },
-    async download({ url, headers, signal }, path) {
+    async download({ url, headers, signal, validateBody }, path) {
       const response = await send(url, { headers, signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-      writeFile(resolvePath(path), new Uint8Array(await response.arrayBuffer()));
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      validateBody?.(bytes);
+      writeFile(resolvePath(path), bytes);
     },
     async clearImageCache() {},
     createCapturedPhoto(bytes = SAMPLE_JPEG) {

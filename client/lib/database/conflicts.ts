@@ -2,6 +2,7 @@ import type { ResponseContent } from "@/domain/entities";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { isContentEqual, pickResponseContent } from "@/domain/responses";
 
+import { cancelUploads, resumeRestoredUploads } from "./cancelledUploads";
 import { EditRefusedError } from "./editRefusedError";
 import { removePhotoFiles } from "./photoEdits";
 import { refreshNodeProgress } from "./progress";
@@ -66,20 +67,24 @@ export async function resolveConflict(database: UserDatabase, pick: ConflictPick
     throw new EditRefusedError("too_many_photos", message);
   }
 
-  const cancelledPhotoIds = await database.transaction(async (sql) => {
+  const obsoletePhotoIds = await database.transaction(async (sql) => {
     if ((await selectSyncItemsById(sql, [item.id])).length === 0) return [];
     const photoItems = await selectSyncItems(sql, "photo", item.project_id, [item.node_id]);
     const cancelledUploads = photoItems.filter(
       ({ step_key, payload }) =>
         step_key === item.step_key && !content.photo_ids.includes(payload.photo_id),
     );
-    await deleteSyncItems(sql, [item, ...cancelledUploads]);
+    const keptPhotoIds = await cancelUploads(sql, item.project_id, cancelledUploads);
+    await deleteSyncItems(sql, [item]);
     // A pick that equals the server's version has nothing to send.
     if (!isContentEqual(content, serverCopy)) {
       await upsertSyncItems(sql, [buildPickItem(database, pick, content)]);
     }
+    await resumeRestoredUploads(sql, database, item.project_id);
     await refreshNodeProgress(sql, item.project_id, [item.node_id]);
-    return cancelledUploads.map(({ payload }) => payload.photo_id);
+    return cancelledUploads
+      .map(({ payload }) => payload.photo_id)
+      .filter((photoId) => !keptPhotoIds.includes(photoId));
   });
-  await removePhotoFiles(database, item.project_id, cancelledPhotoIds);
+  await removePhotoFiles(database, item.project_id, obsoletePhotoIds);
 }

@@ -68,6 +68,15 @@ const INITIAL_SCHEMA = `
     PRIMARY KEY (project_id, node_id, step_key)
   ) STRICT, WITHOUT ROWID;
 
+  -- Photos that were removed before their upload, and that a server revision may refer to.
+  CREATE TABLE cancelled_uploads (
+    project_id TEXT NOT NULL,
+    photo_id TEXT NOT NULL,
+    node_id TEXT NOT NULL,
+    step_key TEXT NOT NULL,
+    PRIMARY KEY (project_id, photo_id)
+  ) STRICT, WITHOUT ROWID;
+
   CREATE TABLE sync_items (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
@@ -137,6 +146,8 @@ export function migrateDatabase(queue: ConnectionQueue): Promise<void> {
     if (version > MIGRATIONS.length) {
       throw new Error(`user_version must be at most ${MIGRATIONS.length}, got ${version}`);
     }
+    // A current database is not written, so that it also opens on a full disk.
+    if (version === MIGRATIONS.length) return;
     for (const migration of MIGRATIONS.slice(version)) await sql.execute(migration);
     await sql.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });

@@ -1,13 +1,10 @@
 import type { SqlConnection } from "@/lib/device/adapters";
 
+import { cancelUploads } from "./cancelledUploads";
 import { readResponses } from "./displayedResponses";
 import { getPhotoPath } from "./filePaths";
 import { requireDownloadedProject } from "./repositories/projectRepository";
-import {
-  deleteSyncItems,
-  selectSyncItems,
-  upsertSyncItems,
-} from "./repositories/syncItemRepository";
+import { selectSyncItems, upsertSyncItems } from "./repositories/syncItemRepository";
 import { writeResponseEdits } from "./responseEdits";
 import { createSyncItemFields } from "./syncItems";
 import type { PhotoSyncItem, ResponseTarget, SavedResponses } from "./types";
@@ -80,15 +77,17 @@ export async function removePhoto(
   target: ResponseTarget,
   photoId: string,
 ): Promise<SavedResponses> {
-  const result = await database.transaction(async (sql) => {
+  const { isFileKept, ...saved } = await database.transaction(async (sql) => {
     const photoItems = await selectSyncItems(sql, "photo", projectId, [target.nodeId]);
     const uploads = photoItems.filter((item) => item.payload.photo_id === photoId);
-    await deleteSyncItems(sql, uploads);
-    const saved = await writePhotoIds(sql, database, projectId, target, (ids) =>
+    const keptPhotoIds = await cancelUploads(sql, projectId, uploads);
+    const written = await writePhotoIds(sql, database, projectId, target, (ids) =>
       ids.filter((id) => id !== photoId),
     );
-    return { ...saved, project: await requireDownloadedProject(sql, projectId) };
+    const project = await requireDownloadedProject(sql, projectId);
+    return { ...written, project, isFileKept: keptPhotoIds.includes(photoId) };
   });
-  await removePhotoFiles(database, projectId, [photoId]);
-  return result;
+  // Not awaited: the caller must receive this result before that of any later transaction.
+  if (!isFileKept) void removePhotoFiles(database, projectId, [photoId]);
+  return saved;
 }

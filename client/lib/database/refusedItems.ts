@@ -1,5 +1,6 @@
 import type { SqlConnection } from "@/lib/device/adapters";
 
+import { resumeRestoredUploads } from "./cancelledUploads";
 import { readResponses } from "./displayedResponses";
 import { removePhotoFiles } from "./photoEdits";
 import { refreshTreeProgress } from "./progress";
@@ -54,6 +55,7 @@ export async function discardSyncItem(database: UserDatabase, failedItem: SyncIt
     await deleteSyncItems(sql, discardedItems);
     if (item.entity === "photo") await detachPhoto(sql, database, item);
     if (item.entity === "node") await deleteUnusedLocalPins(sql, projectId);
+    await resumeRestoredUploads(sql, database, projectId);
 
     const nodeIds = new Set(discardedItems.map(({ node_id }) => node_id));
     await refreshTreeProgress(sql, projectId, (node) => nodeIds.has(node.id));

@@ -38,6 +38,14 @@ describe("openUserDatabase", () => {
     expect(await getDeviceId(await openUserDatabase(seeded.adapters, "sam"))).toBe(deviceId);
   });
 
+  test("writes nothing to a current database, so that it opens on a full disk", async () => {
+    const readDataVersion = () =>
+      seeded.database.read((sql) => sql.getAll("PRAGMA data_version", []));
+    const expected = await readDataVersion();
+    await openUserDatabase(seeded.adapters, "sam");
+    expect(await readDataVersion()).toEqual(expected);
+  });
+
   test("gives another user an empty database", async () => {
     expect(await listProjects(await openUserDatabase(seeded.adapters, "alex"))).toEqual([]);
   });

@@ -34,6 +34,11 @@ export interface FileUpload extends FileTransfer {
   onProgress?(sentByteCount: number): void;
 }
 
+export interface FileDownload extends FileTransfer {
+  /** Receives the whole body before it is stored, and throws to refuse it. */
+  validateBody?(bytes: Uint8Array): void;
+}
+
 /** Each path is relative to the document directory, whose location changes when iOS updates the app. */
 export interface FileStorage {
   /** Resizes the captured image at sourceUri and stores it as a JPEG at path. */
@@ -47,8 +52,8 @@ export interface FileStorage {
   remove(path: string): Promise<void>;
   /** Resolves for any HTTP status, and rejects if no reply arrives. */
   upload(upload: FileUpload): Promise<{ status: number; body: string }>;
-  /** Rejects, leaving no file at path, unless the HTTP status is 2xx. */
-  download(transfer: FileTransfer, path: string): Promise<void>;
+  /** Rejects, leaving no file at path, unless the HTTP status is 2xx and the body is valid. */
+  download(download: FileDownload, path: string): Promise<void>;
   clearImageCache(): Promise<void>;
 }
 

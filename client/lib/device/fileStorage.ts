@@ -55,10 +55,11 @@ export const fileStorage: FileStorage = {
     });
   },
 
-  async download({ url, headers, signal }, path) {
+  async download({ url, headers, signal, validateBody }, path) {
     // Android streams into the destination, so a failed download would leave a partial file.
     const temporaryFile = new File(Paths.cache, randomUUID());
     await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+    validateBody?.(await temporaryFile.bytes());
     await moveIntoDocuments(temporaryFile, path);
   },
 

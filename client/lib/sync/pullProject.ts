@@ -1,3 +1,4 @@
+import { resumeRestoredUploads } from "@/lib/database/cancelledUploads";
 import { refreshTreeProgress } from "@/lib/database/progress";
 import { upsertNodeCopies } from "@/lib/database/repositories/nodeRepository";
 import {
@@ -41,6 +42,7 @@ function commitPage(context: SyncContext, since: string | null, page: RecordPage
     await writeRecords(sql, page);
     await updateCursor(sql, projectId, page.cursor, isDownloaded ? "downloaded" : "partial");
     if (since === null) await deleteRelease(sql, projectId);
+    await resumeRestoredUploads(sql, context.database, projectId);
 
     // A download computes progress once, with its last page.
     if (isDownloaded) {

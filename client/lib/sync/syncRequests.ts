@@ -29,10 +29,17 @@ const recordPageShape = z.object({
 const catalogueShape = z.object({ templates: arraySchema });
 const pushReplyShape = z.object({ results: arraySchema, users: arraySchema });
 const photoReplyShape = z.object({ id: z.string() });
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 function requireShape<Data>(shape: z.ZodType, data: Data): Data {
   if (!shape.safeParse(data).success) throw new ApiError("unexpected_reply");
   return data;
+}
+
+/** The server stores each photo as a JPEG. A download is cached, so a wrong one would stay. */
+function requireJpeg(bytes: Uint8Array): void {
+  const isJpeg = JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  if (!isJpeg) throw new ApiError("unexpected_reply");
 }
 
 function createApi({ adapters, token }: SyncContext) {
@@ -101,6 +108,6 @@ export async function sendPhoto(
 export function fetchPhoto(context: SyncContext, photoId: string, size: PhotoSize, path: string) {
   return runWithTimeout((signal) => {
     const transfer = createApi(context).getFileTransfer(`/photos/${photoId}?size=${size}`, signal);
-    return context.adapters.files.download(transfer, path);
+    return context.adapters.files.download({ ...transfer, validateBody: requireJpeg }, path);
   }, context.signal);
 }

@@ -25,6 +25,7 @@ const SELECT_PROJECTS = `
   FROM projects`;
 
 const PROJECT_CONTENT_TABLES = [
+  "cancelled_uploads",
   "node_progress",
   "own_revision_ranges",
   "response_copies",
