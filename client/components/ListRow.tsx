@@ -15,7 +15,7 @@ interface ListRowProps {
   titleChip?: ReactNode;
   icon?: IconName;
   iconTone?: Tone;
-  leading?: ReactNode;
+
   /** Muted text at the end of the row. */
   value?: string;
   /** Must not be a control if onPress is set, because screen readers cannot reach nested controls. */
@@ -35,7 +35,7 @@ export function ListRow({
   titleChip,
   icon,
   iconTone,
-  leading,
+
   value,
   trailing,
   onPress,
@@ -46,7 +46,6 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
-      {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? "danger" : iconTone} />}
       <View style={styles.titles}>
         <View style={styles.titleRow}>

@@ -12,18 +12,16 @@ import { cornerRadii, spaceScale } from "@/constants";
 import { SurfaceCard } from "./SurfaceCard";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
+const ROW_COUNT = 4;
+
 interface LoadingSkeletonProps {
   accessibilityLabel: string;
-  rowCount?: number;
+
   /** Omits the padding, inside a list that has its own. */
   isInline?: boolean;
 }
 
-export function LoadingSkeleton({
-  accessibilityLabel,
-  rowCount = 4,
-  isInline,
-}: LoadingSkeletonProps) {
+export function LoadingSkeleton({ accessibilityLabel, isInline }: LoadingSkeletonProps) {
   const { colors } = useThemeTokens();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
@@ -36,7 +34,7 @@ export function LoadingSkeleton({
       accessibilityLabel={accessibilityLabel}
       style={[styles.list, !isInline && styles.padded, pulseStyle]}
     >
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <SurfaceCard key={index} style={styles.row}>
           <View style={[styles.circle, fill]} />
           <View style={styles.lines}>

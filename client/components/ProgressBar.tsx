@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { cornerRadii, type ColorName } from "@/constants";
+import { cornerRadii } from "@/constants";
 
 import { useThemeTokens } from "./ThemeTokensProvider";
 
@@ -8,7 +8,7 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
   accessibilityLabel: string;
-  color?: ColorName;
+
   /** Thin with square ends, for the edge of a header. */
   isFlush?: boolean;
 }
@@ -16,7 +16,7 @@ interface ProgressBarProps {
 export function ProgressBar({
   progress,
   accessibilityLabel,
-  color = "primary",
+
   isFlush = false,
 }: ProgressBarProps) {
   const { colors } = useThemeTokens();
@@ -31,7 +31,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[isFlush ? styles.flushTrack : styles.track, { backgroundColor: colors.divider }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

@@ -9,7 +9,6 @@ export const brandPalette = {
   white: "#FFFFFF",
   black: "#000000",
   textSelection: "rgba(0, 120, 212, 0.35)",
-  mediaScrim: "rgba(0, 0, 0, 0.6)",
 } as const;
 
 const lightColors = {

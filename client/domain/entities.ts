@@ -4,14 +4,7 @@
 export const WORK_TYPES = ["tab", "startup", "commissioning", "energy_audit"] as const;
 export type WorkType = (typeof WORK_TYPES)[number];
 
-export const PROJECT_STATUSES = [
-  "draft",
-  "assigned",
-  "in_progress",
-  "submitted",
-  "complete",
-] as const;
-export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+export type ProjectStatus = "draft" | "assigned" | "in_progress" | "submitted" | "complete";
 
 export const STEP_INPUTS = ["check", "number", "text", "choice", "photo", "calculated"] as const;
 export type StepInput = (typeof STEP_INPUTS)[number];

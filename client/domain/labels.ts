@@ -2,7 +2,6 @@ import type {
   CalculationOperation,
   DeficiencyStatus,
   DesignSource,
-  EntryMethod,
   NodeKind,
   ProjectStatus,
   Role,
@@ -76,11 +75,6 @@ export const CALCULATION_OPERATION_LABELS: Record<CalculationOperation, string> 
 export const DEFICIENCY_STATUS_LABELS: Record<DeficiencyStatus, string> = {
   open: "Open",
   corrected: "Corrected",
-};
-
-export const ENTRY_METHOD_LABELS: Record<EntryMethod, string> = {
-  typed: "Typed",
-  filled: "Filled",
 };
 
 export const QUANTITY_LABELS: Record<Quantity, string> = {

@@ -17,7 +17,7 @@ export type RollupsByNodeId = Record<string, Rollup | undefined>;
 
 export const PROJECT_ROLLUP_ID = "project";
 
-export const EMPTY_ROLLUP: Rollup = {
+const EMPTY_ROLLUP: Rollup = {
   itemCount: 0,
   completeCount: 0,
   flaggedCount: 0,

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { StatusChip, type IconName } from "@/components";
 import { spaceScale, type Tone } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
-import { ENTRY_METHOD_LABELS } from "@/domain/labels";
 import { formatDeficiencyTitle } from "@/screens/shared/DeficiencyChip";
 import type { ReviewRevision } from "@/store/review/reviewApi";
 
@@ -24,7 +23,7 @@ export function listEntryMarks(revision: ReviewRevision, isStepRemoved = false):
     marks.push({ label: "After unassignment", tone: "warning", icon: "user-x" });
   }
   if (revision.entry_method === "filled") {
-    marks.push({ label: ENTRY_METHOD_LABELS.filled, tone: "info", icon: "copy" });
+    marks.push({ label: "Filled", tone: "info", icon: "copy" });
   }
   if (isStepRemoved) {
     marks.push({ label: "Removed step", tone: "neutral", icon: "layers" });

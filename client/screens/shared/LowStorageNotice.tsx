@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { InlineNotice } from "@/components";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
@@ -8,7 +7,7 @@ import { LOW_STORAGE_BYTE_COUNT, refreshFreeStorage, selectIsStorageLow } from "
 const LOW_STORAGE_MEGABYTES = LOW_STORAGE_BYTE_COUNT / 1_000_000;
 
 /** Measures the free storage when it mounts, and renders nothing unless that is low. */
-export function LowStorageNotice({ style }: { style?: StyleProp<ViewStyle> }) {
+export function LowStorageNotice() {
   const dispatch = useAppDispatch();
   const isStorageLow = useAppSelector(selectIsStorageLow);
   useEffect(() => void dispatch(refreshFreeStorage()), [dispatch]);
@@ -20,7 +19,6 @@ export function LowStorageNotice({ style }: { style?: StyleProp<ViewStyle> }) {
       icon="hard-drive"
       title="Storage is low"
       message={`Less than ${LOW_STORAGE_MEGABYTES} MB is free. Free up space so that photos and downloads can be saved.`}
-      style={style}
     />
   );
 }
