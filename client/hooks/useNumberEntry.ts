@@ -1,5 +1,5 @@
 import { formatNumberInput } from "@/domain/numberFormat";
-import { parseNumberInput } from "@/domain/numbers";
+import { createNumberSchema } from "@/domain/numbers";
 import { allowsNegative } from "@/domain/units";
 
 import {
@@ -27,10 +27,13 @@ export function useNumberEntry(options: NumberEntryOptions): NumberEntry {
   const { unit, isNegativeAllowed = allowsNegative(unit), ...field } = options;
   const locale = useNumberLocale();
 
+  const schema = createNumberSchema({ locale, allowsNegative: isNegativeAllowed });
+
   function parse(text: string): ParsedEntry<number | null> {
-    const parsed = parseNumberInput(text, { locale, allowsNegative: isNegativeAllowed });
-    const isIncomplete = !parsed.isValid && INCOMPLETE_NUMBER_PATTERN.test(text);
-    return isIncomplete ? { isValid: false, message: null } : parsed;
+    const { success, data, error } = schema.safeParse(text);
+    if (success) return { isValid: true, value: data };
+    const message = INCOMPLETE_NUMBER_PATTERN.test(text) ? null : error.issues[0]?.message;
+    return { isValid: false, message: message ?? null };
   }
 
   const entry = useFieldEntry({
