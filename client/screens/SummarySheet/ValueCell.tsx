@@ -47,7 +47,14 @@ export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
   const problem =
     syncState === "conflict" || syncState === "failed" ? SYNC_PROBLEMS[syncState] : null;
 
-  const notes = [text ?? "empty", problem?.label, previewText && `will be ${previewText}`];
+  const hasOpenDeficiency =
+    column.field === "measured" && cell.response?.deficiency_status === "open";
+  const notes = [
+    text ?? "empty",
+    problem?.label,
+    hasOpenDeficiency && "open deficiency",
+    previewText && `will be ${previewText}`,
+  ];
   const label = `${row.label}, ${describeColumn(column)}: ${notes.filter(Boolean).join(", ")}`;
   const style = [
     getCellStyle(column),
@@ -62,6 +69,7 @@ export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
       ) : (
         <View style={styles.value}>
           {problem && <AppIcon name={problem.icon} size={13} color={problem.tone} />}
+          {hasOpenDeficiency && !problem && <AppIcon name="tool" size={13} color="warning" />}
           <CellText
             weight={isProminent ? "bold" : "regular"}
             color={problem?.tone ?? (isProminent ? "text" : "textMuted")}
