@@ -2,6 +2,8 @@ import { MAX_NODES_PER_PROJECT, MAX_PHOTOS_PER_RESPONSE, MAX_TREE_DEPTH } from "
 
 import { type Failure, toFailure } from "./apiError";
 
+export const PHOTO_LIMIT_MESSAGE = `A step can have up to ${MAX_PHOTOS_PER_RESPONSE} photos.`;
+
 /** Maps the server's error codes, and those of EditRefusedError, to the user's words. */
 const ERROR_MESSAGES: Record<string, string> = {
   invalid_request: "The server could not accept these details.",
@@ -44,7 +46,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_photo: "The server could not read this photo.",
   photo_file_missing: "This photo is no longer on this device.",
   photo_too_large: "This photo is too large.",
-  too_many_photos: `A step can have up to ${MAX_PHOTOS_PER_RESPONSE} photos.`,
+  too_many_photos: PHOTO_LIMIT_MESSAGE,
 };
 
 const KIND_MESSAGES: Record<Failure["kind"], string> = {

@@ -13,8 +13,7 @@ import {
 import { brandPalette, cornerRadii, DISABLED_OPACITY, spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
-
-import { PHOTO_LIMIT_MESSAGE } from "./StepPhotos";
+import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 const SHUTTER_SIZE = 76;
 

@@ -4,8 +4,8 @@ import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { CameraOverlay } from "./CameraOverlay";
 import { ExplanationSheet } from "./ExplanationSheet";
 import type { StepCommands } from "./stepBody";
-import { PHOTO_LIMIT_MESSAGE } from "./StepPhotos";
 import type { StepResponseEditor } from "./useStepResponse";
+import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 export type StepOverlayName = "menu" | "notApplicable" | "deficiency" | "camera";
 

@@ -7,8 +7,7 @@ import { PhotoStrip, THUMBNAIL_SIZE } from "@/screens/shared/PhotoStrip";
 
 import { useTestRunItem } from "./TestRunContext";
 import type { StepResponseEditor } from "./useStepResponse";
-
-export const PHOTO_LIMIT_MESSAGE = `A step can have up to ${MAX_PHOTOS_PER_RESPONSE} photos.`;
+import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 interface StepPhotosProps {
   editor: StepResponseEditor;
