@@ -26,3 +26,7 @@ export function createJsonResponse(body: unknown, status = 200): Response {
   const headers = { "Content-Type": "application/json" };
   return new Response(JSON.stringify(body), { status, headers });
 }
+
+export function createErrorResponse(status: number, code: string, details = {}): Response {
+  return createJsonResponse({ error: { code, message: "", details } }, status);
+}

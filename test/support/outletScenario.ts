@@ -3,6 +3,7 @@ import { FakeApiServer } from "@test/fakes/FakeApiServer";
 
 import { seedThreeOutlets } from "./seed/seedThreeOutlets";
 import { createTestAdapters } from "./testAdapters";
+import { getSession } from "./seed/TestUser";
 
 /** A fake server with the three-outlet project, and a new device of a user with that role. */
 export async function createOutletScenario(role: Role = "technician") {
@@ -10,7 +11,7 @@ export async function createOutletScenario(role: Role = "technician") {
   const organisation = await server.createOrganisation();
   const technician = await organisation.createUser();
   const seed = await seedThreeOutlets(organisation, technician);
-  const { token, api: _api, ...account } = role === "author" ? organisation.author : technician;
+  const session = getSession(role === "author" ? organisation.author : technician);
   const adapters = createTestAdapters({ fetch: server.fetch });
-  return { ...seed, server, organisation, technician, adapters, session: { token, account } };
+  return { ...seed, server, organisation, technician, adapters, session };
 }

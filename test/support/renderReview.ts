@@ -5,6 +5,7 @@ import type { ReviewPage } from "@/store/review/reviewApi";
 
 import { renderApp } from "./renderApp";
 import { createTestAdapters } from "./testAdapters";
+import { getSession } from "./seed/TestUser";
 
 export const REVIEW_ROUTE = "GET /projects/:id/review";
 
@@ -43,9 +44,8 @@ export async function renderReview(getPage: (query: URLSearchParams) => PageOver
     return createJsonResponse(page);
   });
 
-  const { token, api, ...account } = organisation.author;
   const adapters = createTestAdapters({ fetch: server.fetch });
-  const { navigate } = await renderApp({ adapters, session: { token, account } });
+  const { navigate } = await renderApp({ adapters, session: getSession(organisation.author) });
   await navigate("Review", { projectId: project.id });
 
   /** Answers route with reply, and returns the list that collects the bodies of its requests. */

@@ -3,12 +3,10 @@ import { act } from "@testing-library/react-native";
 import type { ResponseEdit } from "@/lib/database";
 import { attachPhoto, saveResponses } from "@/store/openProject/editThunks";
 import { openProject } from "@/store/openProject/loadThunks";
-import { startDownload, syncNow } from "@/store/sync/syncThunks";
 
 import { FakeApiServer } from "../fakes/FakeApiServer";
-import { renderApp } from "./renderApp";
 import { getStep, type TestNode } from "./seed/TestProject";
-import { createTestAdapters } from "./testAdapters";
+import { renderSignedIn } from "./renderSignedIn";
 
 /** Shows the Sync tab of a technician who has downloaded a project with the items SD-1 and SD-2. */
 export async function renderSyncScreen() {
@@ -21,12 +19,11 @@ export async function renderSyncScreen() {
   const firstItem = await project.addNode({ name: "SD-1", ...fields });
   const secondItem = await project.addNode({ name: "SD-2", ...fields });
 
-  const { token, api, ...account } = technician;
-  const adapters = createTestAdapters({ fetch: server.fetch });
-  const { store, navigate } = await renderApp({ adapters, session: { token, account } });
-  const sync = () => act(() => store.dispatch(syncNow()));
-  await sync();
-  await act(() => store.dispatch(startDownload(project.id)));
+  const { store, adapters, navigate, runSync } = await renderSignedIn(
+    server,
+    technician,
+    project.id,
+  );
   await act(() => store.dispatch(openProject(project.id)));
   await navigate("Tabs", { screen: "Sync" });
 
@@ -52,7 +49,7 @@ export async function renderSyncScreen() {
     secondItem,
     adapters,
     store,
-    sync,
+    runSync,
     saveResponse: (node: TestNode, changes: ResponseEdit["changes"]) =>
       editOnOtherScreen(() =>
         store.dispatch(saveResponses([{ ...getTarget(node), changes, entryMethod: "typed" }])),

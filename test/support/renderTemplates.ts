@@ -1,11 +1,7 @@
-import { act } from "@testing-library/react-native";
-
-import { syncNow } from "@/store/sync/syncThunks";
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
 
-import { renderApp } from "./renderApp";
 import type { TestOrganisation } from "./seed/TestOrganisation";
-import { createTestAdapters } from "./testAdapters";
+import { renderSignedIn } from "./renderSignedIn";
 
 type TemplateOptions = Parameters<TestOrganisation["createTemplate"]>[0];
 
@@ -16,10 +12,7 @@ export async function renderTemplates(...templateOptions: TemplateOptions[]) {
   const templates = await Promise.all(
     templateOptions.map((options) => organisation.createTemplate(options)),
   );
-  const { token, api: _api, ...account } = organisation.author;
-  const adapters = createTestAdapters({ fetch: server.fetch });
-  const app = await renderApp({ adapters, session: { token, account } });
-  await act(() => app.store.dispatch(syncNow()));
+  const app = await renderSignedIn(server, organisation.author);
   await app.navigate("Tabs", { screen: "Templates" });
   return { ...app, server, organisation, templates };
 }

@@ -1,14 +1,12 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ResponseContent, Role } from "@/domain/entities";
-import { startDownload, syncNow } from "@/store/sync/syncThunks";
 
 import { FakeApiServer } from "../fakes/FakeApiServer";
-import { renderApp } from "./renderApp";
 import { pressButton } from "./screenActions";
 import { AIRFLOW_STEP, type StepOptions } from "./seed/TestOrganisation";
 import { getStep } from "./seed/TestProject";
-import { createTestAdapters } from "./testAdapters";
+import { renderSignedIn } from "./renderSignedIn";
 
 export const FIXED_AIRFLOW_STEP: StepOptions = {
   ...AIRFLOW_STEP,
@@ -44,14 +42,7 @@ export async function renderTestRun({
     await project.saveResponse(user, node, stepLabel, content);
   }
 
-  const { token, api, ...account } = user;
-  const app = await renderApp({
-    adapters: createTestAdapters({ fetch: server.fetch }),
-    session: { token, account },
-  });
-  const runSync = () => act(() => app.store.dispatch(syncNow()));
-  await runSync();
-  await act(() => app.store.dispatch(startDownload(project.id)));
+  const app = await renderSignedIn(server, user, project.id);
   await app.navigate("TestRun", {
     projectId: project.id,
     nodeId: node.id,
@@ -61,14 +52,14 @@ export async function renderTestRun({
 
   /** Syncs, and resolves to the server's response for that step of SD-1. */
   async function getSyncedResponse(stepLabel: string) {
-    await runSync();
+    await app.runSync();
     const { step_key } = getStep(template, stepLabel);
     const records = await project.getRecords();
     return records.responses.find((record) => record.step_key === step_key);
   }
 
   const { author } = organisation;
-  return { ...app, server, author, project, node, nodeWithoutTemplate, runSync, getSyncedResponse };
+  return { ...app, server, author, project, node, nodeWithoutTemplate, getSyncedResponse };
 }
 
 export async function selectStepMenuAction(stepLabel: string, actionLabel: string): Promise<void> {

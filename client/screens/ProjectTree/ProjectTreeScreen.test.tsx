@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { syncNow } from "@/store/sync/syncThunks";
 import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton } from "@test/support/screenActions";
+import { listTestIdSuffixes, pressButton } from "@test/support/screenActions";
 
 async function renderTree(prepare) {
   const app = await renderOutletProject("technician", prepare);
@@ -12,9 +12,7 @@ async function renderTree(prepare) {
 }
 
 function getRowTitles() {
-  return screen
-    .queryAllByTestId(/^tree-row-/)
-    .map((row) => row.props.testID.replace("tree-row-", ""));
+  return listTestIdSuffixes("tree-row-");
 }
 
 test("an item's row shows its reading against the design value", async () => {

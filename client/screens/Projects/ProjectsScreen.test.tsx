@@ -89,13 +89,19 @@ test("a sync that brings a new assignment announces it", async () => {
   expect(screen.getByText("Eastgate Clinic was assigned to you.")).toBeOnTheScreen();
 });
 
-test("a refused token asks for a new sign-in and keeps the projects", async () => {
-  const scenario = await createOutletScenario();
-  const { store } = await renderProjects(scenario);
-  scenario.server.expireToken(scenario.session.token);
+describe("after the server refuses the token", () => {
+  beforeEach(async () => {
+    const scenario = await createOutletScenario();
+    const { store } = await renderProjects(scenario);
+    scenario.server.expireToken(scenario.session.token);
+    await act(() => store.dispatch(syncNow()));
+  });
 
-  await act(() => store.dispatch(syncNow()));
+  test("the screen asks for a new sign-in", () => {
+    expect(screen.getByText("Sign in again to sync")).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText("Sign in again to sync")).toBeOnTheScreen();
-  expect(getProjectCardIds()).toEqual(["project-Harbor Point Offices"]);
+  test("the projects stay listed", () => {
+    expect(getProjectCardIds()).toEqual(["project-Harbor Point Offices"]);
+  });
 });

@@ -1,13 +1,8 @@
-import { screen, within, act, fireEvent } from "@testing-library/react-native";
+import { screen, act } from "@testing-library/react-native";
 
 import { renderReview } from "@test/support/renderReview";
 import { buildReviewItem } from "@test/support/reviewBuilders";
-import { pressButton, typeInInput } from "@test/support/screenActions";
-
-async function confirmDialog(name: string) {
-  const dialog = within(await screen.findByTestId("confirmation-dialog"));
-  await act(async () => fireEvent.press(dialog.getByRole("button", { name })));
-}
+import { confirmDialog, pressButton, typeInInput } from "@test/support/screenActions";
 
 describe("Mark complete", () => {
   test("is not offered before the project is submitted", async () => {

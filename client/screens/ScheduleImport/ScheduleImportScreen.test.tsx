@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { createJsonResponse } from "@test/fakes/fakeRoute";
+import { createErrorResponse, createJsonResponse } from "@test/fakes/fakeRoute";
 import { renderOutletProject } from "@test/support/renderOutletProject";
 import { pressButton } from "@test/support/screenActions";
 import { selectOption } from "@test/support/selectOption";
@@ -32,10 +32,6 @@ const PREVIEW = {
   counts: { added_count: 1, changed_count: 0, unchanged_count: 0, new_system_count: 0 },
   plan_digest: "digest",
 };
-
-function createErrorReply(status, code, details = {}) {
-  return createJsonResponse({ error: { code, message: "", details } }, status);
-}
 
 async function renderImport({
   createReply = () => createJsonResponse(PREVIEW),
@@ -77,7 +73,9 @@ test("a file over the size limit is refused without an upload", async () => {
 
 test("an unreadable file shows the server's explanation", async () => {
   const details = { explanation: "This file is empty." };
-  await renderImport({ createReply: () => createErrorReply(422, "unreadable_schedule", details) });
+  await renderImport({
+    createReply: () => createErrorResponse(422, "unreadable_schedule", details),
+  });
 
   await pressButton("Choose file");
 
@@ -96,19 +94,26 @@ test("a corrected column is sent with the rest of the proposal", async () => {
   );
 });
 
-test("a problem is listed by its cell, and the import is not offered", async () => {
-  const problems = [{ row_number: 4, column_letter: "A", message: "This row has no tag." }];
-  await renderImport({ createReply: () => createJsonResponse({ ...PREVIEW, problems }) });
+describe("a preview with a problem", () => {
+  beforeEach(async () => {
+    const problems = [{ row_number: 4, column_letter: "A", message: "This row has no tag." }];
+    await renderImport({ createReply: () => createJsonResponse({ ...PREVIEW, problems }) });
+    await openPreview();
+    await screen.findByText("This row has no tag.");
+  });
 
-  await openPreview();
+  test("names the cell", () => {
+    expect(screen.getByText("Row 4, cell A4")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Row 4, cell A4")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Import 1 item" })).toBeNull();
+  test("does not offer the import", () => {
+    expect(screen.queryByRole("button", { name: "Import 1 item" })).toBeNull();
+  });
 });
 
 test("a project that changed after the preview is previewed again", async () => {
   const { server, sentOptions } = await renderImport();
-  server.intercept(IMPORT_ROUTE, () => createErrorReply(409, "project_changed"));
+  server.intercept(IMPORT_ROUTE, () => createErrorResponse(409, "project_changed"));
   await openPreview();
 
   await pressButton("Import 1 item");

@@ -4,7 +4,7 @@ import type { Role } from "@/domain/entities";
 import { selectPreferences } from "@/store/preferences";
 import { renderOutletProject } from "@test/support/renderOutletProject";
 import { renderSyncScreen } from "@test/support/renderSyncScreen";
-import { pressButton, pressControl } from "@test/support/screenActions";
+import { confirmDialog, pressButton, pressControl } from "@test/support/screenActions";
 
 async function renderSettings(role: Role = "technician") {
   const context = await renderOutletProject(role);
@@ -73,8 +73,7 @@ describe("Settings", () => {
     const { adapters } = await renderSettings();
     await act(async () => adapters.connectivity.setOnline(false));
     await pressButton("Sign out");
-    const dialog = within(await screen.findByTestId("confirmation-dialog"));
-    await act(async () => fireEvent.press(dialog.getByRole("button", { name: "Sign out" })));
+    await confirmDialog("Sign out");
     expect(await screen.findByText("Connect to sign in")).toBeOnTheScreen();
   });
 });

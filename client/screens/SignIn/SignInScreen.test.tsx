@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createJsonResponse } from "@test/fakes/fakeRoute";
+import { createErrorResponse } from "@test/fakes/fakeRoute";
 import { createOutletScenario } from "@test/support/outletScenario";
 import { renderApp } from "@test/support/renderApp";
 import { pressButton, typeInInput } from "@test/support/screenActions";
@@ -43,8 +43,7 @@ describe("the e-mail form", () => {
 
   test("explains a rate limit", async () => {
     const { server, email } = await renderSignIn();
-    const body = { error: { code: "rate_limited", details: {} } };
-    server.intercept("POST /auth/request", () => createJsonResponse(body, 429));
+    server.intercept("POST /auth/request", () => createErrorResponse(429, "rate_limited"));
     await sendCode(email);
     expect(await screen.findByRole("alert")).toHaveTextContent(/Too many tries/);
   });

@@ -9,10 +9,14 @@ async function renderBalance(options) {
   await screen.findByRole("heading", { name: "Balance" });
 }
 
-test("the lowest outlet is the key, and the others show their targets", async () => {
+test("the lowest outlet is the key", async () => {
   await renderBalance({ cells: [550, 400] });
 
   expect(screen.getByLabelText("SD-2, 400 of 500 CFM, 80.0%, key outlet")).toBeOnTheScreen();
+});
+
+test("an outlet other than the key shows its target", async () => {
+  await renderBalance({ cells: [550, 400] });
   expect(screen.getByLabelText("SD-1, 550 of 500 CFM, 110.0%, target 400")).toBeOnTheScreen();
 });
 

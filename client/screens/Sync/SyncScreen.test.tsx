@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { ResponseContent } from "@/domain/entities";
 import { submitProject } from "@/store/projects/statusThunks";
 import { renderSyncScreen } from "@test/support/renderSyncScreen";
-import { pressButton, pressControl } from "@test/support/screenActions";
+import { confirmDialog, pressButton, pressControl } from "@test/support/screenActions";
 
 let app: Awaited<ReturnType<typeof renderSyncScreen>>;
 
@@ -76,7 +76,7 @@ describe("a conflict", () => {
   async function createConflict(serverContent: Partial<ResponseContent> = {}) {
     await app.saveResponse(app.firstItem, { value_num: 490 });
     app.server.forceConflict(app.organisation.author, { value_num: 465, ...serverContent });
-    await app.sync();
+    await app.runSync();
   }
 
   test("shows both versions whole, with who entered them", async () => {
@@ -98,7 +98,7 @@ describe("a conflict", () => {
   test("sends the device's version once it is kept", async () => {
     await createConflict();
     await pressButton("Keep 490 CFM");
-    await app.sync();
+    await app.runSync();
     expect(await listServerResponses()).toMatchObject([{ value_num: 490 }]);
   });
 
@@ -119,7 +119,7 @@ describe("a conflict", () => {
     test("keeps the chosen photos", async () => {
       await pressControl("checkbox", "Photo 1");
       await pressButton("Keep 10 photos");
-      await app.sync();
+      await app.runSync();
       expect(await listServerResponses()).toMatchObject([{ value_num: 490, photo_ids }]);
     });
   });
@@ -131,7 +131,7 @@ describe("refused items", () => {
     await app.takePhoto(app.firstItem);
     await app.saveResponse(app.secondItem, { value_num: 460 });
     app.server.updateProject(app.project.id, { status: "complete" });
-    for (let index = 0; index < syncCount; index += 1) await app.sync();
+    for (let index = 0; index < syncCount; index += 1) await app.runSync();
   }
 
   test("show their reason before they fail", async () => {
@@ -153,14 +153,19 @@ describe("refused items", () => {
     await refuseReadings(5);
     app.server.updateProject(app.project.id, { status: "in_progress" });
     await pressButton(buttonName);
-    await app.sync();
+    await app.runSync();
     expect(await listServerResponses()).toHaveLength(expectedCount);
   });
 
-  test("Discard lists the dependants, and Cancel keeps everything", async () => {
+  test("Discard lists the dependants", async () => {
     await refuseReadings(5);
     await pressButton("Discard SD-1 · Airflow");
     expect(await screen.findByText("SD-1 · Airflow: photo")).toBeOnTheScreen();
+  });
+
+  test("cancelling Discard keeps every item", async () => {
+    await refuseReadings(5);
+    await pressButton("Discard SD-1 · Airflow");
     await pressButton("Cancel");
     expect(screen.getByLabelText("3 Failed")).toBeOnTheScreen();
   });
@@ -168,8 +173,7 @@ describe("refused items", () => {
   test("a confirmed Discard removes the item and its dependants", async () => {
     await refuseReadings(5);
     await pressButton("Discard SD-1 · Airflow");
-    const dialog = within(await screen.findByTestId("confirmation-dialog"));
-    await act(async () => fireEvent.press(dialog.getByRole("button", { name: "Discard" })));
+    await confirmDialog("Discard");
     expect(await screen.findByLabelText("1 Failed")).toBeOnTheScreen();
   });
 });
@@ -186,7 +190,7 @@ describe("Submit", () => {
 
   test("shows the server's reason for refusing it", async () => {
     await submit();
-    await app.sync();
+    await app.runSync();
     expect(await screen.findByText("Some required steps have no answer yet.")).toBeOnTheScreen();
   });
 });

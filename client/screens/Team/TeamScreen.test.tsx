@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { createJsonResponse } from "@test/fakes/fakeRoute";
+import { createErrorResponse, createJsonResponse } from "@test/fakes/fakeRoute";
 import { renderOutletProject } from "@test/support/renderOutletProject";
 import { pressButton, typeInInput } from "@test/support/screenActions";
 
@@ -28,8 +28,7 @@ describe("Team", () => {
 
   test("says when an address is in use", async () => {
     const { server } = await renderTeam();
-    const body = { error: { code: "email_in_use", details: {} } };
-    server.intercept("POST /team", () => createJsonResponse(body, 409));
+    server.intercept("POST /team", () => createErrorResponse(409, "email_in_use"));
     await fillInvitation();
     await pressButton("Send invitation");
     expect(await screen.findByRole("alert")).toHaveTextContent(/already has an account/);

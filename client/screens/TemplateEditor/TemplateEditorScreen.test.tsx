@@ -68,7 +68,7 @@ test("saving removes the draft", async () => {
   expect(await countDrafts()).toBe(0);
 });
 
-test("closing with changes asks first, and Discard removes the draft", async () => {
+test("Discard changes removes the draft", async () => {
   const { countDrafts } = await renderEditor();
   await typeInInput("Name", "Diffuser");
   await pressButton("Close");

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createJsonResponse } from "@test/fakes/fakeRoute";
 import { renderOutletProject } from "@test/support/renderOutletProject";
 import { renderTemplates } from "@test/support/renderTemplates";
-import { pressButton } from "@test/support/screenActions";
+import { listTestIdSuffixes, pressButton } from "@test/support/screenActions";
 import { selectOption } from "@test/support/selectOption";
 
 async function renderList() {
@@ -16,9 +16,7 @@ async function renderList() {
 }
 
 function getTemplateNames() {
-  return screen
-    .queryAllByTestId(/^template-/)
-    .map((card) => card.props.testID.replace("template-", ""));
+  return listTestIdSuffixes("template-");
 }
 
 test("a technician has no Templates tab", async () => {
@@ -50,7 +48,13 @@ test("the work type filter narrows the list", async () => {
   expect(getTemplateNames()).toEqual(["Pump startup"]);
 });
 
-test("offline, the cached list stays and Duplicate is disabled", async () => {
+test("the cached list stays while offline", async () => {
+  const { adapters } = await renderList();
+  await act(async () => adapters.connectivity.setOnline(false));
+  expect(getTemplateNames()).toEqual(["Pump startup", "VAV box"]);
+});
+
+test("Duplicate is disabled while offline", async () => {
   const { adapters } = await renderList();
   await act(async () => adapters.connectivity.setOnline(false));
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { syncNow } from "@/store/sync/syncThunks";
 import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton } from "@test/support/screenActions";
+import { listTestIdSuffixes, pressButton } from "@test/support/screenActions";
 
 async function renderEditor({ isInsideSystem = true, prepare = undefined } = {}) {
   const app = await renderOutletProject("author", prepare);
@@ -20,9 +20,7 @@ async function renderEditor({ isInsideSystem = true, prepare = undefined } = {})
 }
 
 function getRowTitles() {
-  return screen
-    .queryAllByTestId(/^editor-row-/)
-    .map((row) => row.props.testID.replace("editor-row-", ""));
+  return listTestIdSuffixes("editor-row-");
 }
 
 async function typeInField(label, text) {

@@ -33,3 +33,7 @@ export async function signInUser(server: SeedServer, email: string): Promise<Tes
   const { account, token } = data!;
   return { ...account, token, api: createApi(server, token) };
 }
+
+export function getSession({ token, api: _api, ...account }: TestUser) {
+  return { token, account };
+}
