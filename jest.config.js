@@ -21,12 +21,14 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createPhoneProject(platform) {
+  const otherPlatform = platform === "ios" ? "android" : "ios";
   // supportsReactCompiler makes tests render the same memoised components as the phone build.
   const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/client/**/*.test.tsx", "<rootDir>/test/support/**/*.test.tsx"],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.tsx$`],
     roots,
     moduleNameMapper,
     transform: { [SOURCE_PATTERN]: ["babel-jest", { caller }] },

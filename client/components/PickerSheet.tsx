@@ -6,20 +6,8 @@ import { controlSizes, cornerRadii, inputTextStyle, spaceScale } from "@/constan
 
 import { AppButton } from "./AppButton";
 import { BottomSheet } from "./BottomSheet";
+import type { PickerProps } from "./selectOptions";
 import { useThemeTokens } from "./ThemeTokensProvider";
-
-export interface SelectOption<Value> {
-  value: Value;
-  label: string;
-}
-
-interface PickerSheetProps<Value> {
-  title: string;
-  options: readonly SelectOption<Value>[];
-  value: Value | null;
-  onChange(value: Value): void;
-  onClose(): void;
-}
 
 /** The iOS wheel reports each option that it stops on, so the selection applies only on Done. */
 export function PickerSheet<Value>({
@@ -28,7 +16,7 @@ export function PickerSheet<Value>({
   value,
   onChange,
   onClose,
-}: PickerSheetProps<Value>) {
+}: PickerProps<Value>) {
   const { colors } = useThemeTokens();
   const [selectedIndex, setSelectedIndex] = useState(
     Math.max(
@@ -55,10 +43,8 @@ export function PickerSheet<Value>({
         <Picker
           testID="option-picker"
           accessibilityLabel={title}
-          mode="dropdown"
           selectedValue={String(selectedIndex)}
           onValueChange={(_value, index) => setSelectedIndex(index)}
-          dropdownIconColor={colors.textMuted}
           itemStyle={{ color: colors.text, fontFamily: inputTextStyle.fontFamily }}
           style={[styles.picker, { color: colors.text, backgroundColor: colors.mutedFill }]}
         >
@@ -68,7 +54,6 @@ export function PickerSheet<Value>({
               value={String(index)}
               label={option.label}
               color={colors.text}
-              style={{ backgroundColor: colors.mutedFill }}
             />
           ))}
         </Picker>

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { controlSizes, cornerRadii, spaceScale } from "@/constants";
 
 import { AppText } from "./AppText";
-import type { SelectOption } from "./PickerSheet";
 import { RowPressable } from "./RowPressable";
+import type { SelectOption } from "./selectOptions";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
 interface SegmentedControlProps<Value> {

@@ -1,13 +1,14 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { spaceScale } from "@/constants";
 
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
 import { FieldFrame, getInputBoxStyle, type FieldTextProps } from "./FieldFrame";
-import { PickerSheet, type SelectOption } from "./PickerSheet";
+import { OptionPicker } from "./OptionPicker";
 import { RowPressable } from "./RowPressable";
+import type { SelectOption } from "./selectOptions";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
 interface SelectFieldProps<Value> extends FieldTextProps {
@@ -31,17 +32,12 @@ export function SelectField<Value>({
   const selectedOption = options.find((option) => option.value === value);
   const text = selectedOption?.label ?? placeholder;
 
-  function handleOpen() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldFrame {...frameProps}>
       <RowPressable
         accessibilityLabel={`${frameProps.label}: ${text}`}
         disabled={disabled}
-        onPress={handleOpen}
+        onPress={() => setIsOpen(true)}
         style={getInputBoxStyle(colors, { hasError: !!frameProps.error, isReadOnly: disabled })}
       >
         <AppText
@@ -55,7 +51,7 @@ export function SelectField<Value>({
         {!disabled && <AppIcon name="chevron-down" />}
       </RowPressable>
       {isOpen && (
-        <PickerSheet
+        <OptionPicker
           title={frameProps.label}
           options={options}
           value={value}

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
 import { FilterPill } from "./FilterPill";
-import { PickerSheet, type SelectOption } from "./PickerSheet";
+import { OptionPicker } from "./OptionPicker";
+import type { SelectOption } from "./selectOptions";
 
 interface SelectPillProps<Value> {
   label: string;
@@ -23,11 +23,6 @@ export function SelectPill<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
-  function handleOpen() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <FilterPill
@@ -35,10 +30,10 @@ export function SelectPill<Value>({
         accessibilityLabel={`${label}: ${selectedOption?.label ?? allLabel}`}
         isSelected={selectedOption !== undefined}
         trailingIcon="chevron-down"
-        onPress={handleOpen}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PickerSheet<Value | null>
+        <OptionPicker<Value | null>
           title={label}
           options={[{ value: null, label: allLabel }, ...options]}
           value={value}

@@ -33,7 +33,6 @@ export * from "./LoadingSkeleton";
 export * from "./MediaOverlay";
 export * from "./NavyGradient";
 export * from "./OverlayWindow";
-export * from "./PickerSheet";
 export * from "./ProgressBar";
 export * from "./ProjectChips";
 export * from "./RetryMessage";

@@ -1,4 +1,15 @@
-import type { SelectOption } from "./PickerSheet";
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface PickerProps<Value> {
+  title: string;
+  options: readonly SelectOption<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  onClose(): void;
+}
 
 /** Converts a label table, such as WORK_TYPE_LABELS, to options in the same order. */
 export function createSelectOptions<Value extends string>(

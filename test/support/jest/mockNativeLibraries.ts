@@ -12,6 +12,18 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// jest-expo's mock of the native module lacks the function behind this one.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
+// Picker's focus() reads the commands of its Android view manager, and does nothing without any.
+const { UIManager } = jest.requireActual("react-native");
+const getViewManagerConfig = UIManager.getViewManagerConfig;
+UIManager.getViewManagerConfig = (name: string) =>
+  name.startsWith("RNCAndroid") ? {} : getViewManagerConfig(name);
+
 // The dimensions follow @shopify/flash-list/jestSetup, which cannot be used: in version 2.0.2 it
 // replaces FlashList with an export that does not exist.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
