@@ -50,6 +50,7 @@ const baseConfig: ExpoConfig = {
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.RECORD_AUDIO",
+      "android.permission.VIBRATE",
     ],
   },
   experiments: { reactCompiler: true },

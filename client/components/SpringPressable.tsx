@@ -1,5 +1,11 @@
 import * as Haptics from "expo-haptics";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -18,7 +24,10 @@ export interface LabeledPressableProps extends Omit<
 }
 
 export function playPressHaptic(): void {
-  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+  // On Android impactAsync runs the vibrator for 50 ms and ignores the touch feedback setting.
+  void (Platform.OS === "android"
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+    : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light));
 }
 
 export function SpringPressable({ onPress, style, ...pressableProps }: LabeledPressableProps) {
