@@ -2,6 +2,7 @@
 
 from enum import StrEnum, auto
 from typing import Any
+from uuid import UUID
 
 import kombu.exceptions
 import redis
@@ -68,6 +69,11 @@ class ApiError(Exception):
         super().__init__(message)
         self.status = status
         self.description = ErrorDescription(code=code, message=message, details=details or {})
+
+
+def create_not_found_error(record_type: str, record_id: UUID) -> ApiError:
+    """Also the answer for a record of another organisation, so that ids reveal nothing."""
+    return ApiError(404, ErrorCode.NOT_FOUND, f"{record_type} {record_id} does not exist")
 
 
 CODE_BY_STATUS = {

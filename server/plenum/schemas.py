@@ -14,7 +14,7 @@ from pydantic import (
     WithJsonSchema,
 )
 
-from plenum.domain.limits import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from plenum.domain.limits import MAX_NAME_LENGTH, MAX_TAG_LENGTH, MAX_TEXT_LENGTH
 from plenum.domain.numbers import convert_to_decimal, validate_number
 from plenum.domain.text import sanitise_text
 
@@ -43,6 +43,7 @@ NameText = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH), NORMALISE_TEXT
 ]
 OptionalNameText = Annotated[str, StringConstraints(max_length=MAX_NAME_LENGTH), NORMALISE_TEXT]
+TagText = Annotated[str, StringConstraints(max_length=MAX_TAG_LENGTH), NORMALISE_TEXT]
 LongText = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_TEXT_LENGTH), NORMALISE_TEXT
 ]

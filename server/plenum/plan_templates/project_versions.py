@@ -9,7 +9,6 @@ from sqlalchemy.orm import selectinload
 from plenum.domain.enums import ProjectStatus
 from plenum.errors import ApiError, ErrorCode
 from plenum.extensions import db
-from plenum.live_updates.service import notify_project_changed
 from plenum.models import EquipmentNode, Project, ProjectTemplate, Template, TemplateVersion, User
 from plenum.plan_templates.request_schemas import ProjectUpdateRequest
 from plenum.plan_templates.schemas import (
@@ -20,6 +19,7 @@ from plenum.plan_templates.schemas import (
 from plenum.plan_templates.service import create_conflict_error, get_template
 from plenum.plan_templates.versions import get_latest_version, list_latest_versions
 from plenum.projects.access import get_project
+from plenum.projects.changes import publish_record_change
 from plenum.projects.progress import refresh_node_progress
 from plenum.projects.timestamps import allocate_timestamps
 
@@ -27,8 +27,8 @@ from plenum.projects.timestamps import allocate_timestamps
 OPEN_STATUSES = (ProjectStatus.DRAFT, ProjectStatus.ASSIGNED, ProjectStatus.IN_PROGRESS)
 
 
-def list_outdated_projects(user: User, template_id: UUID) -> list[OutdatedProject]:
-    latest_version = get_latest_version(get_template(user, template_id))
+def list_outdated_projects(author: User, template_id: UUID) -> list[OutdatedProject]:
+    latest_version = get_latest_version(get_template(author, template_id))
     version_number = TemplateVersion.number.label("version_number")
     rows = db.session.execute(
         select(Project.id, Project.name, Project.site, Project.status, version_number)
@@ -44,8 +44,8 @@ def list_outdated_projects(user: User, template_id: UUID) -> list[OutdatedProjec
     return [OutdatedProject.model_validate(row) for row in rows]
 
 
-def list_project_templates(user: User, project_id: UUID) -> list[ProjectTemplateReply]:
-    project = get_project(user, project_id)
+def list_project_templates(author: User, project_id: UUID) -> list[ProjectTemplateReply]:
+    project = get_project(author, project_id)
     project_templates = db.session.scalars(
         select(ProjectTemplate)
         .where(ProjectTemplate.project_id == project.id)
@@ -62,14 +62,14 @@ def list_project_templates(user: User, project_id: UUID) -> list[ProjectTemplate
     ]
 
 
-def update_projects(user: User, template_id: UUID, request: ProjectUpdateRequest) -> None:
+def update_projects(author: User, template_id: UUID, request: ProjectUpdateRequest) -> None:
     """Move every project to the latest version, or none. Responses and design values stay."""
-    latest_version = get_latest_version(get_template(user, template_id))
+    latest_version = get_latest_version(get_template(author, template_id))
     if request.version_id != latest_version.id:
         raise create_conflict_error(latest_version)
     # A fixed lock order keeps two concurrent updates from deadlocking.
     for project_id in sorted(set(request.project_ids)):
-        update_project(get_project(user, project_id, lock=True), latest_version)
+        update_project(get_project(author, project_id, lock=True), latest_version)
 
 
 def update_project(project: Project, version: TemplateVersion) -> None:
@@ -84,9 +84,8 @@ def update_project(project: Project, version: TemplateVersion) -> None:
         raise ApiError(409, ErrorCode.PROJECT_NOT_OPEN, message)
     project_template.template_version = version
     [project_template.changed_at] = allocate_timestamps(project, 1)
-    project.version += 1
     refresh_node_progress(project, list_node_ids(project, version.template_id))
-    notify_project_changed(project.id)
+    publish_record_change(project)
 
 
 def list_node_ids(project: Project, template_id: UUID) -> Sequence[UUID]:

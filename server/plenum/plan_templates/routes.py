@@ -28,6 +28,7 @@ blueprint = APIBlueprint("plan_templates", __name__, tag="Templates")
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(TemplateCatalogue)
 def list_templates() -> TemplateCatalogue:
+    """List the organisation's templates with their latest versions, archived ones included."""
     return service.get_catalogue(get_current_user())
 
 
@@ -36,7 +37,8 @@ def list_templates() -> TemplateCatalogue:
 @blueprint.input(TemplateDefinition)
 @blueprint.output(TemplateReply, status_code=201)
 def create_template(json_data: TemplateDefinition) -> TemplateReply:
-    return service.describe_template(service.create_template(get_current_user(), json_data))
+    """Create a template with version 1."""
+    return service.build_template_reply(service.create_template(get_current_user(), json_data))
 
 
 @blueprint.post("/templates/<uuid:template_id>/versions")
@@ -44,37 +46,42 @@ def create_template(json_data: TemplateDefinition) -> TemplateReply:
 @blueprint.input(TemplateVersionRequest)
 @blueprint.output(TemplateReply, status_code=201)
 def save_template_version(template_id: UUID, json_data: TemplateVersionRequest) -> TemplateReply:
+    """Save the next version, unless another author saved one first. No project changes."""
     version = service.save_version(get_current_user(), template_id, json_data)
-    return service.describe_template(version)
+    return service.build_template_reply(version)
 
 
 @blueprint.post("/templates/<uuid:template_id>/duplicate")
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(TemplateReply, status_code=201)
 def duplicate_template(template_id: UUID) -> TemplateReply:
-    return service.describe_template(service.duplicate_template(get_current_user(), template_id))
+    """Copy the latest version into a new template."""
+    return service.build_template_reply(service.duplicate_template(get_current_user(), template_id))
 
 
 @blueprint.post("/templates/<uuid:template_id>/archive")
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(TemplateReply)
 def archive_template(template_id: UUID) -> TemplateReply:
+    """Archive a template. Projects that use it keep working."""
     version = service.set_archived(get_current_user(), template_id, archived=True)
-    return service.describe_template(version)
+    return service.build_template_reply(version)
 
 
 @blueprint.post("/templates/<uuid:template_id>/restore")
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(TemplateReply)
 def restore_template(template_id: UUID) -> TemplateReply:
+    """Restore an archived template."""
     version = service.set_archived(get_current_user(), template_id, archived=False)
-    return service.describe_template(version)
+    return service.build_template_reply(version)
 
 
 @blueprint.get("/templates/<uuid:template_id>/outdated-projects")
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(OutdatedProjectList)
 def list_outdated_projects(template_id: UUID) -> OutdatedProjectList:
+    """List the open projects that use an older version of a template."""
     projects = project_versions.list_outdated_projects(get_current_user(), template_id)
     return OutdatedProjectList(projects=projects)
 
@@ -84,6 +91,7 @@ def list_outdated_projects(template_id: UUID) -> OutdatedProjectList:
 @blueprint.input(ProjectUpdateRequest)
 @blueprint.output({}, status_code=204)
 def update_projects(template_id: UUID, json_data: ProjectUpdateRequest) -> str:
+    """Move projects to the latest version of a template, all or nothing."""
     project_versions.update_projects(get_current_user(), template_id, json_data)
     return ""
 
@@ -92,6 +100,7 @@ def update_projects(template_id: UUID, json_data: ProjectUpdateRequest) -> str:
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(ProjectTemplateList)
 def list_project_templates(project_id: UUID) -> ProjectTemplateList:
+    """List a project's templates, each with its current and its latest version."""
     templates = project_versions.list_project_templates(get_current_user(), project_id)
     return ProjectTemplateList(templates=templates)
 
@@ -100,6 +109,7 @@ def list_project_templates(project_id: UUID) -> ProjectTemplateList:
 @blueprint.auth_required(token_auth, roles=AUTHOR_ONLY)
 @blueprint.output(StarterTemplateList)
 def list_starter_templates() -> StarterTemplateList:
+    """List the starter templates."""
     starters = map(StarterTemplateReply.model_validate, STARTERS_BY_SLUG.values())
     return StarterTemplateList(starters=list(starters))
 
@@ -109,5 +119,6 @@ def list_starter_templates() -> StarterTemplateList:
 @blueprint.input(StarterTemplateRequest)
 @blueprint.output(TemplateList, status_code=201)
 def add_starter_templates(json_data: StarterTemplateRequest) -> TemplateList:
+    """Copy starter templates into the organisation."""
     versions = service.add_starter_templates(get_current_user(), json_data.slugs)
-    return TemplateList(templates=[service.describe_template(version) for version in versions])
+    return TemplateList(templates=[service.build_template_reply(version) for version in versions])

@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 
 from plenum.auth.access import AUTHOR_ONLY, get_current_user, token_auth
 from plenum.projects import service
-from plenum.projects.access import get_project, is_assigned
+from plenum.projects.access import get_project
 from plenum.projects.schemas import AssigneeList, NewProject, ProjectPatch, ProjectSummary
 
 blueprint = APIBlueprint("projects", __name__)
@@ -18,7 +18,7 @@ def create_project(json_data: NewProject) -> ProjectSummary:
     """Create a draft project."""
     author = get_current_user()
     project = service.create_project(author, json_data)
-    return ProjectSummary.from_project(project, is_assigned=is_assigned(author, project))
+    return service.summarise_project(author, project)
 
 
 @blueprint.patch("/projects/<uuid:project_id>")
@@ -29,7 +29,7 @@ def update_project(project_id: UUID, json_data: ProjectPatch) -> ProjectSummary:
     """Change a project's name, site or work type."""
     author = get_current_user()
     project = service.update_project(author, project_id, json_data)
-    return ProjectSummary.from_project(project, is_assigned=is_assigned(author, project))
+    return service.summarise_project(author, project)
 
 
 @blueprint.get("/projects/<uuid:project_id>/assignments")
@@ -49,4 +49,4 @@ def replace_assignees(project_id: UUID, json_data: AssigneeList) -> ProjectSumma
     """Replace the users assigned to a project, which moves it between draft and assigned."""
     author = get_current_user()
     project = service.replace_assignees(author, project_id, set(json_data.user_ids))
-    return ProjectSummary.from_project(project, is_assigned=author.id in json_data.user_ids)
+    return service.summarise_project(author, project)

@@ -6,12 +6,15 @@ from sqlalchemy.dialects.postgresql import insert
 from plenum.domain.project_status import StatusEvent
 from plenum.errors import ApiError, ErrorCode
 from plenum.extensions import db
-from plenum.live_updates.service import notify_project_changed
 from plenum.models import Assignment, Project, User
-from plenum.projects.access import get_project
-from plenum.projects.schemas import NewProject, ProjectPatch
+from plenum.projects.access import get_project, is_assigned
+from plenum.projects.changes import publish_summary_change
+from plenum.projects.schemas import NewProject, ProjectPatch, ProjectSummary
 from plenum.projects.status import change_status_if_allowed
-from plenum.projects.timestamps import allocate_timestamps
+
+
+def summarise_project(user: User, project: Project) -> ProjectSummary:
+    return ProjectSummary.from_project(project, is_assigned=is_assigned(user, project))
 
 
 def create_project(author: User, details: NewProject) -> Project:
@@ -28,8 +31,7 @@ def update_project(author: User, project_id: UUID, patch: ProjectPatch) -> Proje
     project = get_project(author, project_id, lock=True)
     for field_name, value in patch.model_dump(exclude_none=True).items():
         setattr(project, field_name, value)
-    allocate_timestamps(project, 1)
-    notify_project_changed(project.id)
+    publish_summary_change(project)
     return project
 
 
@@ -51,8 +53,7 @@ def replace_assignees(author: User, project_id: UUID, user_ids: set[UUID]) -> Pr
         )
     )
     change_status_if_allowed(project, StatusEvent.ASSIGN if user_ids else StatusEvent.UNASSIGN_ALL)
-    allocate_timestamps(project, 1)
-    notify_project_changed(project.id, extra_user_ids=removed_ids)
+    publish_summary_change(project, extra_user_ids=removed_ids)
     return project
 
 

@@ -1,5 +1,6 @@
-"""Applies status transitions. The caller holds the project's row lock."""
+"""Applies and checks the project status. The caller holds the project's row lock."""
 
+from plenum.domain.enums import ProjectStatus
 from plenum.domain.project_status import StatusEvent, get_next_status
 from plenum.errors import ApiError, ErrorCode
 from plenum.models import Project
@@ -21,3 +22,8 @@ def change_status(project: Project, event: StatusEvent) -> None:
 def change_status_if_allowed(project: Project, event: StatusEvent) -> None:
     """For the side effect of another write, which succeeds in any status."""
     project.status = get_next_status(project.status, event) or project.status
+
+
+def validate_not_complete(project: Project) -> None:
+    if project.status == ProjectStatus.COMPLETE:
+        raise ApiError(409, ErrorCode.PROJECT_COMPLETE, f"project {project.id} is complete")

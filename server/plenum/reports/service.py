@@ -5,7 +5,7 @@ from uuid import UUID
 from kombu.exceptions import OperationalError
 from sqlalchemy import and_, func, or_, select, update
 
-from plenum.errors import ApiError, ErrorCode
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
 from plenum.models import Report, ReportStatus, User
 from plenum.projects.access import get_project
@@ -49,7 +49,7 @@ def get_report(author: User, project_id: UUID, report_id: UUID) -> Report:
     fail_stalled_reports(project.id)
     report = db.session.get(Report, report_id)
     if report is None or report.project_id != project.id:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"report {report_id} does not exist")
+        raise create_not_found_error("report", report_id)
     return report
 
 

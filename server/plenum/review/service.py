@@ -3,12 +3,12 @@
 from collections.abc import Container
 from uuid import UUID
 
-from plenum.errors import ApiError, ErrorCode
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
 from plenum.models import EquipmentNode, Project, TemplateVersion, User
 from plenum.plan_templates.schemas import StepReply
-from plenum.projects.access import get_project, is_assigned
-from plenum.projects.schemas import ProjectSummary
+from plenum.projects.access import get_project
+from plenum.projects.service import summarise_project
 from plenum.review.filters import filter_readings, is_missing, is_node_listed
 from plenum.review.outline import OutlineNode, ProjectOutline, load_outline
 from plenum.review.readings import (
@@ -35,17 +35,17 @@ MAX_PAGE_ITEM_COUNT = 50
 MAX_PAGE_STEP_COUNT = 200
 
 
-def get_review_page(user: User, project_id: UUID, query: ReviewQuery) -> ReviewPage:
+def get_review_page(author: User, project_id: UUID, query: ReviewQuery) -> ReviewPage:
     # The project is read first, so the page holds every response up to project.version.
     # A response that arrives while the page is built makes Mark complete answer 409.
-    project = get_project(user, project_id)
+    project = get_project(author, project_id)
     outline = load_outline(project.id)
     matching_nodes = [
         node
         for node in list_nodes_after(outline, query.cursor)
         if is_node_listed(outline, node, query.filter)
     ]
-    page_nodes = take_page(matching_nodes)
+    page_nodes = slice_page(matching_nodes)
     readings_by_node_id = load_readings(project.id, [node.id for node in page_nodes])
     uploaded_photos = load_uploaded_photos(
         reading.response
@@ -58,7 +58,7 @@ def get_review_page(user: User, project_id: UUID, query: ReviewQuery) -> ReviewP
         readings = filter_readings(readings_by_node_id[node.id].readings, query.filter)
         items.append(build_item(outline, node, readings, uploaded_photos))
     return ReviewPage(
-        project=ProjectSummary.from_project(project, is_assigned=is_assigned(user, project)),
+        project=summarise_project(author, project),
         counts=outline.compute_counts(outline.get_live_nodes()),
         items=items,
         next_cursor=page_nodes[-1].id if len(page_nodes) < len(matching_nodes) else None,
@@ -75,7 +75,7 @@ def list_nodes_after(outline: ProjectOutline, cursor: UUID | None) -> list[Outli
     return nodes[list(outline.nodes_by_id).index(cursor) + 1 :]
 
 
-def take_page(nodes: list[OutlineNode]) -> list[OutlineNode]:
+def slice_page(nodes: list[OutlineNode]) -> list[OutlineNode]:
     step_count = 0
     for index, node in enumerate(nodes[:MAX_PAGE_ITEM_COUNT]):
         step_count += node.step_count
@@ -85,9 +85,9 @@ def take_page(nodes: list[OutlineNode]) -> list[OutlineNode]:
 
 
 def get_reading_history(
-    user: User, project_id: UUID, node_id: UUID, step_key: UUID
+    author: User, project_id: UUID, node_id: UUID, step_key: UUID
 ) -> ReviewHistory:
-    project = get_project(user, project_id)
+    project = get_project(author, project_id)
     node = get_node(project, node_id)
     revisions = load_history(node.id, step_key)
     answered_steps = load_answered_steps(revisions)
@@ -106,7 +106,7 @@ def get_reading_history(
 def get_node(project: Project, node_id: UUID) -> EquipmentNode:
     node = db.session.get(EquipmentNode, node_id)
     if node is None or node.project_id != project.id:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"node {node_id} does not exist")
+        raise create_not_found_error("node", node_id)
     return node
 
 

@@ -3,13 +3,13 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from apiflask.fields import UploadFile
-from pydantic import Field, Json, StringConstraints
+from pydantic import Field, Json
 
 from plenum.domain.enums import NodeKind
-from plenum.domain.limits import MAX_STEPS_PER_VERSION, MAX_TAG_LENGTH
+from plenum.domain.limits import MAX_STEPS_PER_VERSION
 from plenum.schedule_imports.cell_numbers import DecimalSeparator
 from plenum.schedule_imports.sheets import MAX_COLUMN_COUNT
-from plenum.schemas import NORMALISE_TEXT, JsonDecimal, Schema
+from plenum.schemas import JsonDecimal, Schema, TagText
 
 ColumnIndex = Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]
 
@@ -33,12 +33,9 @@ class ScheduleOptions(Schema):
     decimal_separator: DecimalSeparator | None = None
     kind: Literal[NodeKind.EQUIPMENT, NodeKind.POINT] = NodeKind.EQUIPMENT
     template_id: UUID | None = None
-    default_parent: Annotated[
-        str,
-        StringConstraints(max_length=MAX_TAG_LENGTH),
-        Field(description="Tag of the parent of rows that name none; empty for the top level."),
-        NORMALISE_TEXT,
-    ] = ""
+    default_parent: TagText = Field(
+        default="", description="Tag of the parent of rows that name none; empty for the top level."
+    )
 
 
 class SchedulePreviewForm(Schema):

@@ -5,16 +5,15 @@ from hashlib import sha256
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import select
 
-from plenum.domain.enums import ProjectStatus
 from plenum.domain.tree import build_tree
 from plenum.errors import ApiError, ErrorCode
 from plenum.extensions import db
-from plenum.models import EquipmentNode, Project, ProjectTemplate, TemplateVersion, User
-from plenum.plan_templates.service import get_template
+from plenum.models import Project, ProjectTemplate, TemplateVersion, User
+from plenum.plan_templates.service import get_unarchived_template
 from plenum.plan_templates.versions import get_latest_version
 from plenum.projects.access import get_project
+from plenum.projects.status import validate_not_complete
 from plenum.schedule_imports.mapping import list_design_targets
 from plenum.schedule_imports.plan_output import build_tree_edits, count_changes, describe_group
 from plenum.schedule_imports.planner import SchedulePlanner
@@ -31,8 +30,7 @@ from plenum.schedule_imports.schemas import (
 )
 from plenum.schedule_imports.sheets import ScheduleFileError
 from plenum.schedule_imports.tables import HEADER_CANDIDATE_COUNT, Table, read_table
-from plenum.sync.tree_editor import NodeRow
-from plenum.sync.tree_edits import apply_tree_edits
+from plenum.sync.tree_edits import apply_tree_edits, load_node_rows
 
 HEADER_CANDIDATE_LENGTH = 80
 
@@ -44,21 +42,23 @@ class ImportPlan:
     version_id: UUID | None
 
 
-def preview_import(user: User, project_id: UUID, form: SchedulePreviewForm) -> SchedulePreview:
-    project = get_project(user, project_id)
-    return plan_import(user, project, read_upload(form), form.options).preview
+def preview_import(author: User, project_id: UUID, form: SchedulePreviewForm) -> SchedulePreview:
+    project = get_project(author, project_id)
+    return plan_import(author, project, read_upload(form), form.options).preview
 
 
-def apply_import(user: User, project_id: UUID, form: ScheduleImportForm) -> ScheduleCounts:
+def apply_import(author: User, project_id: UUID, form: ScheduleImportForm) -> ScheduleCounts:
     """Write all of the plan or, by raising before the request commits, none of it."""
     table = read_upload(form)
-    project = get_project(user, project_id, lock=True)
-    plan = plan_import(user, project, table, form.options)
+    project = get_project(author, project_id, lock=True)
+    plan = plan_import(author, project, table, form.options)
     if plan.preview.plan_digest != form.plan_digest:
         message = "plan_digest does not match: the project or template changed after the preview"
         raise ApiError(409, ErrorCode.PROJECT_CHANGED, message)
     if problems := plan.preview.problems:
-        raise ApiError(422, ErrorCode.INVALID_SCHEDULE, f"problem count is {len(problems)}")
+        raise ApiError(
+            422, ErrorCode.INVALID_SCHEDULE, f"problem_count must be 0, got {len(problems)}"
+        )
     for outcome in apply_tree_edits(project, build_tree_edits(plan.planner, plan.version_id)):
         if isinstance(outcome, ApiError):
             raise outcome
@@ -73,30 +73,24 @@ def read_upload(form: SchedulePreviewForm) -> Table:
         raise ApiError(422, ErrorCode.UNREADABLE_SCHEDULE, "file is unreadable", details) from error
 
 
-def get_import_version(user: User, project: Project, template_id: UUID) -> TemplateVersion:
+def get_import_version(author: User, project: Project, template_id: UUID) -> TemplateVersion:
     """Return the project's version of the template, or the latest if it has none."""
-    template = get_template(user, template_id)
-    if template.archived:
-        raise ApiError(409, ErrorCode.TEMPLATE_ARCHIVED, f"template {template_id} is archived")
+    template = get_unarchived_template(author, template_id)
     project_template = db.session.get(ProjectTemplate, (project.id, template_id))
     return project_template.template_version if project_template else get_latest_version(template)
 
 
-def load_live_nodes(project: Project) -> list[NodeRow]:
-    query = select(EquipmentNode.__table__).where(EquipmentNode.project_id == project.id)
-    nodes = [NodeRow(**row) for row in db.session.execute(query).mappings()]
-    return [entry.node for entry in build_tree(nodes)]
-
-
-def plan_import(user: User, project: Project, table: Table, options: ScheduleOptions) -> ImportPlan:
-    if project.status == ProjectStatus.COMPLETE:
-        raise ApiError(409, ErrorCode.PROJECT_COMPLETE, f"project {project.id} is complete")
+def plan_import(
+    author: User, project: Project, table: Table, options: ScheduleOptions
+) -> ImportPlan:
+    validate_not_complete(project)
     template_id = options.template_id
-    version = get_import_version(user, project, template_id) if template_id else None
+    version = get_import_version(author, project, template_id) if template_id else None
     version_id = version.id if version else None
     targets = list_design_targets(version.steps if version else [])
     schedule = read_schedule(table, targets, options)
-    planner = SchedulePlanner(project.id, load_live_nodes(project), options.kind, template_id)
+    live_nodes = [entry.node for entry in build_tree(load_node_rows(project))]
+    planner = SchedulePlanner(project.id, live_nodes, options.kind, template_id)
     planner.place_records(schedule.records)
     groups = [describe_group(planner, group, targets) for group in planner.groups]
     problems = sorted(

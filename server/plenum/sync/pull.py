@@ -7,8 +7,8 @@ from sqlalchemy import select
 from plenum.extensions import db
 from plenum.models import Project, ProjectTemplate, TemplateVersion, User
 from plenum.plan_templates.schemas import TemplateVersionReply
-from plenum.projects.access import get_project, is_assigned
-from plenum.projects.schemas import ProjectSummary
+from plenum.projects.access import get_project
+from plenum.projects.service import summarise_project
 from plenum.sync.downloads import record_download
 from plenum.sync.record_queries import count_records, find_page_end, serialise_page_records
 from plenum.sync.schemas import MIN_TIMESTAMP
@@ -32,7 +32,7 @@ def serialise_record_page(
     page_end = find_page_end(project.id, since)
     cursor = (page_end or project.updated_at).astimezone(UTC)
     fields = {
-        "project": ProjectSummary.from_project(project, is_assigned=is_assigned(user, project)),
+        "project": summarise_project(user, project),
         "template_versions": list_changed_versions(project, since),
         "cursor": cursor,
         "has_more": page_end is not None,

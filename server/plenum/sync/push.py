@@ -7,10 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plenum.bulk_sql import insert_rows, match_any_id
-from plenum.domain.enums import ProjectStatus, Role
-from plenum.errors import ApiError, ErrorCode
+from plenum.domain.enums import Role
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
 from plenum.models import Project, SyncReceipt, User
+from plenum.projects.access import create_not_assigned_error
+from plenum.projects.status import validate_not_complete
 from plenum.sync.downloads import WriteAccess, get_write_access
 from plenum.sync.push_reply import Outcome, build_push_reply
 from plenum.sync.push_schemas import (
@@ -90,11 +92,9 @@ def apply_project_items(
     """Applies tree edits, then responses, then Submit: each depends only on those before it."""
     try:
         if project is None:
-            message = f"project {items[0].project_id} does not exist"
-            raise ApiError(404, ErrorCode.NOT_FOUND, message)
+            raise create_not_found_error("project", items[0].project_id)
         access = get_write_access(user, project, device_id)
-        if project.status == ProjectStatus.COMPLETE:
-            raise ApiError(409, ErrorCode.PROJECT_COMPLETE, f"project {project.id} is complete")
+        validate_not_complete(project)
     except ApiError as error:
         return {item.id: error for item in items}
 
@@ -120,7 +120,7 @@ def apply_node_items(
 
 def apply_submit_item(project: Project, access: WriteAccess, item: SubmitItem) -> ApiError | None:
     if access != WriteAccess.FULL:
-        return ApiError(403, ErrorCode.FORBIDDEN, f"user is not assigned to project {project.id}")
+        return create_not_assigned_error(project)
     if item.entity_id != project.id:
         message = "entity_id of Submit must equal project_id"
         return ApiError(422, ErrorCode.INVALID_REQUEST, message, {"field": "entity_id"})

@@ -10,7 +10,6 @@ from pydantic import (
     Field,
     PlainValidator,
     StrictBool,
-    StringConstraints,
     Tag,
     TypeAdapter,
     ValidationError,
@@ -21,11 +20,10 @@ from plenum.domain.limits import (
     MAX_NODES_PER_PROJECT,
     MAX_PUSH_BATCH_SIZE,
     MAX_STEPS_PER_VERSION,
-    MAX_TAG_LENGTH,
 )
 from plenum.domain.text import sanitise_text
 from plenum.errors import ApiError, ErrorCode
-from plenum.schemas import NORMALISE_TEXT, InputDecimal, NameText, Schema
+from plenum.schemas import InputDecimal, NameText, Schema, TagText
 from plenum.sync.schemas import InputTimestamp
 
 MAX_SAFE_INTEGER = 2**53 - 1
@@ -37,7 +35,6 @@ def sanitise_if_text(value: object) -> object:
 
 # Not trimmed: the device compares its own content with what the server returns.
 ResponseText = Annotated[str, BeforeValidator(sanitise_if_text)]
-TagText = Annotated[str, StringConstraints(max_length=MAX_TAG_LENGTH), NORMALISE_TEXT]
 SafeInteger = Annotated[int, Field(strict=True, ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER)]
 
 

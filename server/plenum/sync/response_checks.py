@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from plenum.bulk_sql import match_any_id
 from plenum.domain.responses import compute_response_id, find_response_violation
-from plenum.errors import ApiError, ErrorCode
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
 from plenum.models import EquipmentNode, Photo, Project, ProjectTemplate, Step, TemplateVersion
 from plenum.sync.push_schemas import ResponseItem
@@ -53,10 +53,10 @@ class ResponseChecker:
     def find_error(self, item: ResponseItem) -> ApiError | None:
         payload = item.payload
         if payload.node_id not in self.node_ids:
-            return ApiError(404, ErrorCode.NOT_FOUND, f"node {payload.node_id} does not exist")
+            return create_not_found_error("node", payload.node_id)
         step = self.steps_by_id.get(payload.step_id)
         if step is None:
-            return ApiError(404, ErrorCode.NOT_FOUND, f"step {payload.step_id} does not exist")
+            return create_not_found_error("step", payload.step_id)
         if step.step_key != payload.step_key:
             message = f"step_key of step {step.id} is {step.step_key}, got {payload.step_key}"
             return ApiError(422, ErrorCode.INVALID_REQUEST, message, {"field": "step_key"})
@@ -68,7 +68,7 @@ class ResponseChecker:
             return ApiError(422, ErrorCode.INVALID_RESPONSE, violation.message, details)
         for photo_id in payload.photo_ids:
             if self.project_id_by_photo_id.get(photo_id, self.project_id) != self.project_id:
-                return ApiError(404, ErrorCode.NOT_FOUND, f"photo {photo_id} does not exist")
+                return create_not_found_error("photo", photo_id)
         return None
 
 

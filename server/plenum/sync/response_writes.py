@@ -15,8 +15,8 @@ from plenum.domain.protocols import ContentFields
 from plenum.domain.responses import is_content_equal
 from plenum.errors import ApiError
 from plenum.extensions import db
-from plenum.live_updates.service import notify_project_changed
 from plenum.models import DeficiencyNumber, Photo, Project, Response, ResponseRevision, User
+from plenum.projects.changes import publish_record_change
 from plenum.projects.progress import refresh_node_progress
 from plenum.projects.status import change_status_if_allowed
 from plenum.projects.timestamps import allocate_timestamps
@@ -73,8 +73,7 @@ def apply_response_items(
         number_new_deficiencies(project, revisions)
         refresh_node_progress(project, {revision.payload.node_id for revision in revisions})
         change_status_if_allowed(project, StatusEvent.RECEIVE_RESPONSE)
-        project.version += 1
-        notify_project_changed(project.id)
+        publish_record_change(project)
     return outcomes
 
 
@@ -151,7 +150,9 @@ def number_new_deficiencies(project: Project, revisions: Sequence[NewRevision]) 
         return
     numbers_by_response_id = load_deficiency_numbers(response_ids)
     unnumbered_ids = [
-        id_ for id_ in dict.fromkeys(response_ids) if id_ not in numbers_by_response_id
+        response_id
+        for response_id in dict.fromkeys(response_ids)
+        if response_id not in numbers_by_response_id
     ]
     last_number = db.session.scalar(
         select(func.max(DeficiencyNumber.number)).where(DeficiencyNumber.project_id == project.id)

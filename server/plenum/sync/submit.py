@@ -11,11 +11,10 @@ from plenum.domain.project_status import StatusEvent
 from plenum.domain.tree import build_tree
 from plenum.errors import ApiError, ErrorCode
 from plenum.extensions import db
-from plenum.live_updates.service import notify_project_changed
 from plenum.models import EquipmentNode, NodeProgress, Project, ProjectTemplate, TemplateVersion
+from plenum.projects.changes import publish_summary_change
 from plenum.projects.progress import load_answers, load_current_steps
 from plenum.projects.status import change_status
-from plenum.projects.timestamps import allocate_timestamps
 from plenum.sync.push_schemas import SubmitPayload
 
 MAX_LISTED_MISSING_STEPS = 100
@@ -31,12 +30,11 @@ def submit_project(project: Project, payload: SubmitPayload) -> None:
     if project.status == ProjectStatus.SUBMITTED:
         return
     items = list_live_items(project)
-    check_template_versions(project, items, payload.template_version_ids)
-    check_completeness(project, items)
+    validate_template_versions(project, items, payload.template_version_ids)
+    validate_completeness(project, items)
     change_status(project, StatusEvent.SUBMIT)
     project.return_comment = ""
-    allocate_timestamps(project, 1)
-    notify_project_changed(project.id)
+    publish_summary_change(project)
 
 
 def list_live_items(project: Project) -> list[ItemRow]:
@@ -57,7 +55,7 @@ def list_live_items(project: Project) -> list[ItemRow]:
     return [entry.node for entry in build_tree(nodes.all()) if entry.node.template_id]
 
 
-def check_template_versions(
+def validate_template_versions(
     project: Project, items: Sequence[ItemRow], device_version_ids: Sequence[UUID]
 ) -> None:
     """Ignores a template that no item uses. One that the device lacks arrives by pull."""
@@ -77,7 +75,7 @@ def check_template_versions(
         raise ApiError(409, ErrorCode.PLAN_UPDATE_REQUIRED, message)
 
 
-def check_completeness(project: Project, items: Sequence[ItemRow]) -> None:
+def validate_completeness(project: Project, items: Sequence[ItemRow]) -> None:
     incomplete_items = [item for item in items if item.missing_required_count]
     if not incomplete_items:
         return

@@ -8,14 +8,13 @@ from typing import NamedTuple
 from uuid import UUID
 
 from plenum.domain.enums import NodeKind
-from plenum.domain.limits import MAX_NODES_PER_PROJECT
 from plenum.domain.tree import (
     build_tree,
     can_have_template,
-    find_placement_violation,
     is_node_deleted,
 )
-from plenum.errors import ApiError, ErrorCode
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
+from plenum.projects.tree_checks import validate_node_count, validate_placement
 from plenum.sync.push_schemas import NodeAddition, NodeDeletion, NodeMove, NodePatch
 
 
@@ -74,19 +73,17 @@ class TreeEditor:
 
     def get_node(self, node_id: UUID) -> NodeRow:
         if node_id not in self.nodes_by_id:
-            raise ApiError(404, ErrorCode.NOT_FOUND, f"node {node_id} does not exist")
+            raise create_not_found_error("node", node_id)
         return self.nodes_by_id[node_id]
 
     def add_node(self, node_id: UUID, addition: NodeAddition) -> NodeRow:
         if node_id in self.used_node_ids or node_id in self.nodes_by_id:
             raise ApiError(409, ErrorCode.INVALID_REQUEST, f"node id {node_id} is in use")
-        self.check_placement(node_id, addition.kind, addition.parent_id)
+        validate_placement(self.nodes_by_id, node_id, addition.kind, addition.parent_id)
         live_node_count = self.count_live_nodes()
         if not is_node_deleted(self.nodes_by_id, addition.parent_id):
             live_node_count += 1
-        if live_node_count > MAX_NODES_PER_PROJECT:
-            message = f"node count must be at most {MAX_NODES_PER_PROJECT}"
-            raise ApiError(422, ErrorCode.NODE_LIMIT_EXCEEDED, message)
+        validate_node_count(live_node_count)
         design_values = self.merge_design_values({}, addition.design_values)
         self.attach_template(addition.kind, addition)
         self.live_node_count = live_node_count
@@ -111,7 +108,7 @@ class TreeEditor:
         return replace(node, design_values=design_values, **changes)
 
     def move_node(self, node: NodeRow, move: NodeMove) -> NodeRow:
-        self.check_placement(node.id, node.kind, move.parent_id)
+        validate_placement(self.nodes_by_id, node.id, node.kind, move.parent_id)
         is_parent_deleted = is_node_deleted(self.nodes_by_id, move.parent_id)
         if is_parent_deleted:
             self.live_node_count = None
@@ -126,11 +123,6 @@ class TreeEditor:
         if self.live_node_count is None:
             self.live_node_count = len(build_tree(self.nodes_by_id.values()))
         return self.live_node_count
-
-    def check_placement(self, node_id: UUID, kind: NodeKind, parent_id: UUID | None) -> None:
-        if violation := find_placement_violation(self.nodes_by_id, node_id, kind, parent_id):
-            message = f"parent_id {parent_id} cannot hold node {node_id}: {violation}"
-            raise ApiError(422, ErrorCode.INVALID_PARENT, message, {"reason": violation})
 
     def merge_design_values(
         self, design_values: dict[str, float], changes: Mapping[UUID, Decimal | None]

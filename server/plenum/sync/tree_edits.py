@@ -9,8 +9,8 @@ from plenum.bulk_sql import insert_rows, match_any_id, upsert_rows
 from plenum.domain.units import allows_negative_design
 from plenum.errors import ApiError
 from plenum.extensions import db
-from plenum.live_updates.service import notify_project_changed
 from plenum.models import EquipmentNode, Project, ProjectTemplate, Step, Template, TemplateVersion
+from plenum.projects.changes import publish_record_change
 from plenum.projects.progress import refresh_node_progress
 from plenum.projects.timestamps import allocate_timestamps
 from plenum.sync.push_schemas import NodeAddition, NodeMove, NodePatch
@@ -39,8 +39,7 @@ def apply_tree_edits(project: Project, edits: Sequence[TreeEdit]) -> list[int | 
         save_new_templates(project, editor.version_id_by_template_id, stored_template_ids)
         save_nodes(project, changed_nodes.values(), stored_node_ids)
         refresh_node_progress(project, changed_nodes.keys())
-        project.version += 1
-        notify_project_changed(project.id)
+        publish_record_change(project)
     return outcomes
 
 
@@ -57,9 +56,11 @@ def load_tree_editor(project: Project, edits: Sequence[TreeEdit]) -> TreeEditor:
             ProjectTemplate.project_id == project.id
         )
     )
+    needs_whole_tree = any(isinstance(edit.change, NodeAddition | NodeMove) for edit in edits)
+    nodes = load_node_rows(project, None if needs_whole_tree else {edit.node_id for edit in edits})
     return TreeEditor(
         project_id=project.id,
-        nodes_by_id=load_nodes(project, edits),
+        nodes_by_id={node.id: node for node in nodes},
         used_node_ids=set(used_node_ids),
         version_id_by_template_id=dict(current_versions.all()),
         template_id_by_version_id=load_named_versions(project, field_changes),
@@ -67,11 +68,12 @@ def load_tree_editor(project: Project, edits: Sequence[TreeEdit]) -> TreeEditor:
     )
 
 
-def load_nodes(project: Project, edits: Sequence[TreeEdit]) -> dict[UUID, NodeRow]:
+def load_node_rows(project: Project, node_ids: Collection[UUID] | None = None) -> list[NodeRow]:
+    """Load the given nodes, or all of them. Deleted nodes are included."""
     query = select(EquipmentNode.__table__).where(EquipmentNode.project_id == project.id)
-    if not any(isinstance(edit.change, NodeAddition | NodeMove) for edit in edits):
-        query = query.where(match_any_id(EquipmentNode.id, {edit.node_id for edit in edits}))
-    return {row["id"]: NodeRow(**row) for row in db.session.execute(query).mappings().all()}
+    if node_ids is not None:
+        query = query.where(match_any_id(EquipmentNode.id, node_ids))
+    return [NodeRow(**row) for row in db.session.execute(query).mappings().all()]
 
 
 def load_named_versions(

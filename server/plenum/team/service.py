@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from plenum.auth.sessions import end_user_sessions
 from plenum.domain.enums import Role
-from plenum.errors import ApiError, ErrorCode
+from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
 from plenum.models import Organisation, User
 from plenum.team.schemas import NewOrganisation, NewTeamMember, TeamMemberPatch
@@ -57,7 +57,7 @@ def update_member(author: User, member_id: UUID, patch: TeamMemberPatch) -> User
     db.session.refresh(author.organisation, with_for_update={"key_share": True})
     member = db.session.get(User, member_id, populate_existing=True)
     if member is None or member.org_id != author.org_id:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"user {member_id} does not exist")
+        raise create_not_found_error("user", member_id)
     for field_name, value in patch.model_dump(exclude_none=True).items():
         setattr(member, field_name, value)
     if not has_active_author(author.org_id):

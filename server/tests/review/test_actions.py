@@ -4,7 +4,7 @@ import pytest
 
 from plenum.domain.enums import ProjectStatus
 from plenum.domain.limits import MAX_TEXT_LENGTH
-from plenum.review import actions
+from plenum.projects import changes
 from tests.support.sync import SyncClient, build_submit_item
 
 ALLOWED_CHANGES = {
@@ -56,7 +56,11 @@ def test_action_advances_the_timestamp_that_devices_compare(reviewed, action, st
 @pytest.mark.parametrize(("action", "status"), ALLOWED_CHANGES)
 def test_action_notifies_connected_devices(reviewed, action, status, monkeypatch):
     notified_ids = []
-    monkeypatch.setattr(actions, "notify_project_changed", notified_ids.append)
+    monkeypatch.setattr(
+        changes,
+        "notify_project_changed",
+        lambda project_id, _user_ids: notified_ids.append(project_id),
+    )
 
     post_action(reviewed, action, status)
 

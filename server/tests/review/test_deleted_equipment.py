@@ -2,7 +2,7 @@ import pytest
 
 from plenum.domain.enums import ProjectStatus
 from plenum.domain.limits import MAX_TREE_DEPTH
-from plenum.review import actions
+from plenum.projects import tree_checks
 from tests.support.factories import create_node, create_project
 from tests.support.sync import SyncClient, build_move_item, push_accepted_items
 
@@ -100,13 +100,13 @@ def test_restore_is_refused_under_a_deleted_ancestor(reviewed, system):
 
 
 def test_restore_may_reach_the_node_limit(reviewed, system, monkeypatch):
-    monkeypatch.setattr(actions, "MAX_NODES_PER_PROJECT", 3)
+    monkeypatch.setattr(tree_checks, "MAX_NODES_PER_PROJECT", 3)
 
     assert restore_node(reviewed, system).status_code == 204
 
 
 def test_restore_is_refused_past_the_node_limit(reviewed, system, monkeypatch):
-    monkeypatch.setattr(actions, "MAX_NODES_PER_PROJECT", 2)
+    monkeypatch.setattr(tree_checks, "MAX_NODES_PER_PROJECT", 2)
 
     response = restore_node(reviewed, system)
 

@@ -4,7 +4,7 @@ import pytest
 
 from plenum.domain.limits import MAX_TREE_DEPTH
 from plenum.models import EquipmentNode, NodeProgress, ProjectTemplate
-from plenum.sync import tree_editor
+from plenum.projects import tree_checks
 from tests.support.factories import build_step, create_node, create_template_version
 from tests.support.sync import (
     build_add_item,
@@ -21,7 +21,7 @@ from tests.support.sync import (
 @pytest.fixture
 def full_project(monkeypatch, project, node):
     """A project at the node limit: system and node."""
-    monkeypatch.setattr(tree_editor, "MAX_NODES_PER_PROJECT", 2)
+    monkeypatch.setattr(tree_checks, "MAX_NODES_PER_PROJECT", 2)
     return project
 
 
