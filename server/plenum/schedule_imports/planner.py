@@ -90,11 +90,10 @@ class SchedulePlanner:
 
     def place_group(self, records: Sequence[ScheduleRecord]) -> None:
         try:
-            group = PlannedGroup(self.resolve_parent(records))
+            groups = [PlannedGroup(parent) for parent in self.resolve_parents(records)]
         except PlacementError as error:
             self.add_problem(min(record.row_number for record in records), str(error))
             return
-        self.groups.append(group)
         first_records: dict[str, ScheduleRecord] = {}
         for record in records:
             first_record = first_records.setdefault(compute_match_key(record.tag), record)
@@ -104,40 +103,47 @@ class SchedulePlanner:
                         f"{quote_text(record.tag)} is also in row {first_record.row_number}, "
                         "under the same parent."
                     )
+                group = self.choose_group(groups, record)
                 group.items.append((record, self.place_record(record, group.parent)))
             except PlacementError as error:
                 self.add_problem(record.row_number, str(error))
+        self.groups += [group for group in groups if group.items]
 
-    def resolve_parent(self, records: Sequence[ScheduleRecord]) -> NodeRow | None:
+    def choose_group(self, groups: Sequence[PlannedGroup], record: ScheduleRecord) -> PlannedGroup:
+        matches = (group for group in groups if self.find_children(group.parent, record.tag))
+        return next(matches, groups[0])
+
+    def resolve_parents(self, records: Sequence[ScheduleRecord]) -> Sequence[NodeRow | None]:
+        """Return the nodes that the parent tag of records names. New nodes go under the first."""
         tag = records[0].parent
         if not tag:
             if self.kind == NodeKind.POINT:
                 raise PlacementError("Points need equipment as their parent. Choose a parent.")
-            return None
+            return [None]
         matches = self.nodes_by_key.get(compute_match_key(tag), [])
         if not matches and self.kind == NodeKind.EQUIPMENT:
-            return self.add_node(None, NodeKind.SYSTEM, tag)
+            return [self.add_node(None, NodeKind.SYSTEM, tag)]
         candidates = [node for node in matches if self.kind in get_allowed_child_kinds(node.kind)]
         if not candidates:
             raise PlacementError(
                 f"The project has no equipment tagged {quote_text(tag)} to hold these rows. "
                 "Import that equipment first."
             )
-        parent = self.choose_parent(candidates, records)
-        if len(get_path(self.nodes_by_id, parent.id)) >= MAX_TREE_DEPTH:
+        parents = self.rank_parents(candidates, records)
+        if len(get_path(self.nodes_by_id, parents[0].id)) >= MAX_TREE_DEPTH:
             raise PlacementError(f"The tree can be up to {MAX_TREE_DEPTH} levels deep.")
-        return parent
+        return parents
 
-    def choose_parent(
+    def rank_parents(
         self, candidates: Sequence[NodeRow], records: Sequence[ScheduleRecord]
-    ) -> NodeRow:
+    ) -> list[NodeRow]:
         match candidates:
             case [parent]:
-                return parent
+                return [parent]
             # A system and its air handler often share a tag.
             case [outer, inner] if inner.parent_id == outer.id:
                 has_matches = any(self.find_children(inner, record.tag) for record in records)
-                return inner if has_matches else outer
+                return [inner, outer] if has_matches else [outer, inner]
         raise PlacementError(
             f"{len(candidates)} items are tagged {quote_text(records[0].parent)}, so the parent "
             "is unclear. Give them different tags."
@@ -170,9 +176,9 @@ class SchedulePlanner:
         node = matches[0] if matches else self.add_node(parent, self.kind, record.tag)
         is_system = node.kind == NodeKind.SYSTEM
         if record.design_values and (is_system or node.template_id not in (None, self.template_id)):
-            obstacle = "is a system" if is_system else "has another template"
+            reason = "is a system" if is_system else "has another template"
             raise PlacementError(
-                f"{quote_text(record.tag)} {obstacle}, so it can’t take these design values."
+                f"{quote_text(record.tag)} {reason}, so it can’t take these design values."
             )
         if not is_system:
             node.template_id = node.template_id or self.template_id

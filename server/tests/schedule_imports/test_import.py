@@ -103,6 +103,17 @@ def test_repeated_import_changes_nothing(importer, rows):
     }
 
 
+def test_reimport_matches_rows_under_both_a_system_and_its_air_handler(importer, project):
+    system = create_node(project, tag="AHU-1")
+    air_handler = create_node(project, system, tag="AHU-1")
+    create_node(project, air_handler, tag="VAV-1")
+    create_node(project, system, tag="VAV-2", sort=1)
+
+    importer.import_rows("AHU-1,AHU-1,5000", "AHU-1,VAV-1,400", "AHU-1,VAV-2,300")
+
+    assert importer.list_outline() == ["AHU-1", " AHU-1", "  VAV-1", " VAV-2"]
+
+
 def test_reimport_previews_the_old_and_new_value(importer):
     importer.import_rows("AHU-1,VAV-1,400")
 
