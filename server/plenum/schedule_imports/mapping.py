@@ -74,11 +74,11 @@ def list_unit_columns(table: Table) -> list[Column]:
 
 def propose_mapping(table: Table, targets: Sequence[DesignTarget]) -> ColumnMapping:
     columns = [column for column in table.columns if not is_unit_column(table, column)]
-    tag = take_column(columns, [*TAG_HEADINGS, *IDENTIFIER_HEADINGS])
-    parent = take_column(columns, PARENT_HEADINGS)
-    tag = tag or take_column(columns, EQUIPMENT_HEADINGS)
-    parent = parent or take_column(columns, EQUIPMENT_HEADINGS)
-    name = take_column(columns, NAME_HEADINGS)
+    tag = pop_column(columns, [*TAG_HEADINGS, *IDENTIFIER_HEADINGS])
+    parent = pop_column(columns, PARENT_HEADINGS)
+    tag = tag or pop_column(columns, EQUIPMENT_HEADINGS)
+    parent = parent or pop_column(columns, EQUIPMENT_HEADINGS)
+    name = pop_column(columns, NAME_HEADINGS)
     unique_column = find_unique_column(table, columns)
     if tag and unique_column and not parent and has_repeated_cells(table, tag):
         # "AHU" repeats on each row of its boxes, so another column must tell the rows apart.
@@ -89,12 +89,12 @@ def propose_mapping(table: Table, targets: Sequence[DesignTarget]) -> ColumnMapp
         tag_column=tag.index,
         name_column=name.index if name else None,
         parent_column=parent.index if parent else None,
-        repeats_parent=parent is not None and is_written_once_a_group(table, parent, tag),
+        repeats_parent=parent is not None and has_merged_cells(table, parent, tag),
         design_columns=match_design_columns(table, design_candidates, targets, tag, parent),
     )
 
 
-def take_column(columns: list[Column], subjects: Sequence[str]) -> Column | None:
+def pop_column(columns: list[Column], subjects: Sequence[str]) -> Column | None:
     """Remove and return the column whose heading comes first in subjects."""
     for subject in subjects:
         for column in columns:
@@ -114,7 +114,7 @@ def find_unique_column(table: Table, columns: Sequence[Column]) -> Column | None
     return next((column for column in text_columns if not has_repeated_cells(table, column)), None)
 
 
-def is_written_once_a_group(table: Table, parent: Column, tag: Column) -> bool:
+def has_merged_cells(table: Table, parent: Column, tag: Column) -> bool:
     """True if parent looks like merged cells, which hold their text in the first row only."""
     tagged_rows = [row for row in table.rows if row.get_cell(tag.index).text]
     texts = [row.get_cell(parent.index).text for row in tagged_rows]
@@ -130,16 +130,18 @@ def match_design_columns(
     parent: Column | None,
 ) -> dict[str, int]:
     # Beside "VAV" and "AHU", "VAV airflow" is the row's own value and "AHU airflow" is not.
-    own_words = set(split_words(tag.heading))
-    foreign_words = READING_WORDS | set(split_words(parent.heading if parent else "")) - own_words
+    tag_words = set(split_words(tag.heading))
+    excluded_words = READING_WORDS | set(split_words(parent.heading if parent else "")) - tag_words
     target_measures = [parse_measure(target.label, target.unit) for target in targets]
     matches = []
     for column in columns:
         measure = parse_measure(column.heading)
-        if measure.qualifiers & foreign_words or not may_hold_design_values(table, column, measure):
+        if measure.qualifiers & excluded_words or not may_hold_design_values(
+            table, column, measure
+        ):
             continue
         for target, target_measure in zip(targets, target_measures, strict=True):
-            qualifiers = measure.qualifiers - (own_words - target_measure.qualifiers)
+            qualifiers = measure.qualifiers - (tag_words - target_measure.qualifiers)
             if score := score_match(replace(measure, qualifiers=qualifiers), target_measure):
                 matches.append((score, target.key, column.index))
     design_columns: dict[str, int] = {}

@@ -72,7 +72,7 @@ def read_schedule(
     design_columns = build_design_columns(table, targets, mapping)
     separator = options.decimal_separator or detect_separator(table, rows, design_columns)
     schedule = Schedule(mapping, separator, skipped_rows)
-    design_columns = [column for column in design_columns if accept_heading(schedule, column)]
+    design_columns = filter_valid_columns(schedule, design_columns)
     field_count = count_expected_fields(table)
     previous_parent = ""
     for row in rows:
@@ -120,14 +120,19 @@ def detect_separator(
     return infer_decimal_separator(numbers, table.sheet.delimiter)
 
 
-def accept_heading(schedule: Schedule, design_column: DesignColumn) -> bool:
+def filter_valid_columns(
+    schedule: Schedule, design_columns: Sequence[DesignColumn]
+) -> list[DesignColumn]:
     """Report a wrong unit once for the column, and not again for each of its cells."""
-    try:
-        design_column.validate_heading()
-    except CellError as error:
-        schedule.add_cell_problem(error, None)
-        return False
-    return True
+    valid_columns = []
+    for design_column in design_columns:
+        try:
+            design_column.validate_heading()
+        except CellError as error:
+            schedule.add_cell_problem(error, None)
+        else:
+            valid_columns.append(design_column)
+    return valid_columns
 
 
 def count_expected_fields(table: Table) -> int:

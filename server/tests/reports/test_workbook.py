@@ -5,7 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from plenum.domain.enums import StepInput, ToleranceKind
-from plenum.reports.workbook import RESERVED_SHEET_NAMES, allocate_sheet_name
+from plenum.reports.worksheets import RESERVED_SHEET_NAMES, allocate_sheet_name
 from tests.support.factories import build_step, create_template_version
 from tests.support.report_files import read_workbook_rows
 from tests.support.review import ReviewedProject

@@ -79,14 +79,15 @@ def lay_out_pages(snapshot: ReportSnapshot, report_progress: Callable[[float], N
         body_pages += paginate_section(section)
         report_progress(LAYOUT_PROGRESS * len(body_contents) / (len(snapshot.systems) + 3))
 
+    has_replacements = has_unprintable_text(snapshot)
+
     def paginate_summary(first_body_page_number: int) -> list[Page]:
         contents = [
             entry._replace(page_number=entry.page_number + first_body_page_number)
             for entry in body_contents
         ]
-        return paginate_section(build_summary_section(snapshot, contents, is_text_lost))
+        return paginate_section(build_summary_section(snapshot, contents, has_replacements))
 
-    is_text_lost = has_unprintable_text(snapshot)
     # The summary lists page numbers that depend on its own length, which they do not change.
     summary_page_count = len(paginate_summary(0))
     return paginate_summary(SUMMARY_PAGE_NUMBER + summary_page_count) + body_pages
