@@ -20,6 +20,9 @@ def test_logged_exception_omits_the_value_that_postgresql_quotes(logged_database
     assert "451.25" not in logged_database_error
 
 
-def test_logged_exception_keeps_its_frames_and_the_type_of_its_cause(logged_database_error):
+def test_logged_exception_keeps_its_frames(logged_database_error):
     assert "test_logs.py" in logged_database_error
+
+
+def test_logged_exception_keeps_the_type_of_its_cause(logged_database_error):
     assert "psycopg.errors.InvalidTextRepresentation" in logged_database_error

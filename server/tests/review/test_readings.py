@@ -64,13 +64,16 @@ def test_deficiency_carries_its_number(reviewed):
     assert [reading["response"]["deficiency_number"] for reading in readings] == [2, 1]
 
 
-def test_not_applicable_reading_has_its_reason_and_no_verdict(reviewed):
+def test_not_applicable_reading_has_its_reason(reviewed):
+    reviewed.save_response(reviewed.add_item("SD-1"), na=True, na_reason="Blanked off")
+
+    assert reviewed.list_readings()[0]["response"]["na_reason"] == "Blanked off"
+
+
+def test_not_applicable_reading_is_not_judged(reviewed):
     reviewed.save_response(reviewed.add_item("SD-1"), value_num=1, na=True, na_reason="Blanked off")
 
-    [reading] = reviewed.list_readings()
-
-    assert reading["response"]["na_reason"] == "Blanked off"
-    assert reading["evaluation"]["verdict"] == "not_judged"
+    assert reviewed.list_readings()[0]["evaluation"]["verdict"] == "not_judged"
 
 
 def test_calculated_result_is_derived_from_its_inputs(author, technician):
@@ -132,14 +135,22 @@ def test_answer_under_the_current_version_has_no_version_mark(reviewed):
     assert reviewed.list_readings()[0]["response"]["other_version"] is None
 
 
-def test_answer_under_an_older_version_is_marked_and_judged_by_the_current_one(reviewed):
+def test_answer_under_an_older_version_is_marked(reviewed):
+    reviewed.save_response(reviewed.add_item("SD-1"), value_num=460)
+    reviewed.update_template([build_step(step_key=reviewed.version.steps[0].step_key)])
+
+    [reading] = reviewed.list_readings()
+
+    assert reading["response"]["other_version"] == {"template_name": "Air outlet", "number": 1}
+
+
+def test_answer_under_an_older_version_is_judged_by_the_current_one(reviewed):
     reviewed.save_response(reviewed.add_item("SD-1"), value_num=460)
     step_key = reviewed.version.steps[0].step_key
     reviewed.update_template([build_step(step_key=step_key, tolerance_pct=5)])
 
     [reading] = reviewed.list_readings()
 
-    assert reading["response"]["other_version"] == {"template_name": "Air outlet", "number": 1}
     assert reading["evaluation"]["verdict"] == "out_of_tolerance"
 
 

@@ -74,7 +74,7 @@ def test_stale_base_rev_is_a_conflict(device, colleague, node, step, base_rev):
     assert (result["status"], find_response(node, step).value_num) == ("conflict", 480)
 
 
-def test_conflict_carries_the_server_value_and_its_user(device, colleague, node, step):
+def test_conflict_carries_the_server_value(device, colleague, node, step):
     push_response(colleague, node, step, value_num=480, note="Damper open")
 
     reply = get_json(device.send_push(build_response_item(node, step, value_num=410)))
@@ -87,6 +87,13 @@ def test_conflict_carries_the_server_value_and_its_user(device, colleague, node,
         "entered_at": "2026-03-02T15:04:05.678Z",
     }
     assert expected.items() <= reply["results"][0]["server_value"].items()
+
+
+def test_conflict_names_the_user_who_entered_the_server_value(device, colleague, node, step):
+    push_response(colleague, node, step, value_num=480)
+
+    reply = get_json(device.send_push(build_response_item(node, step, value_num=410)))
+
     assert reply["users"] == [{"id": str(colleague.id), "display_name": "Riley Colleague"}]
 
 
