@@ -5,7 +5,7 @@ import { AppText, RowPressable, useThemeTokens } from "@/components";
 import { spaceScale } from "@/constants";
 import { isColumnEditable } from "@/store/summarySheet/cells";
 
-import { useGridContext } from "./GridContext";
+import { useGridContext, useGridSelection } from "./GridContext";
 import {
   describeColumn,
   getColumnLabel,
@@ -55,7 +55,8 @@ function GroupTitle({ group: { step, left, width } }: { group: ColumnGroup }) {
 
 /** The title of an editable column selects it. Its touch target has the header's full height. */
 function ColumnTitle({ column }: { column: GridColumn }) {
-  const { permissions, selection, onColumnPress } = useGridContext();
+  const { permissions, onColumnPress } = useGridContext();
+  const { selection } = useGridSelection();
   const isSelected = selection !== null && isSameColumn(selection.column, column);
   const style = [getCellStyle(column), styles.columnTitle];
   const title = (

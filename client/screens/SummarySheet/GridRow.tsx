@@ -6,21 +6,16 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import type { NodeResponses } from "@/store/openProject/reducer";
 import { selectNode, selectNodeResponses } from "@/store/openProject/selectors";
 import { getStepReading } from "@/store/summarySheet/cells";
-import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import { ComparisonCell } from "./ComparisonCell";
 import { useGridContext } from "./GridContext";
 import { isValueColumn, type ColumnGroup } from "./gridLayout";
 import { FrozenCell, frozenContentStyle, GroupDivider } from "./GridParts";
-import { ValueCell } from "./ValueCell";
-
-interface GridRowProps {
-  row: SheetRow;
-  rowIndex: number;
-}
+import { ValueCell, type RowProps } from "./ValueCell";
 
 /** Holds no state, so the list can recycle it for any other row. */
-export function GridRow({ row, rowIndex }: GridRowProps) {
+export function GridRow(rowProps: RowProps) {
+  const { row } = rowProps;
   const { colors } = useThemeTokens();
   const { layout, mountedGroups, onRowPress } = useGridContext();
   const responses = useAppSelector((state) => selectNodeResponses(state, row.nodeId));
@@ -50,8 +45,7 @@ export function GridRow({ row, rowIndex }: GridRowProps) {
         <StepCells
           key={group.step.step_key}
           group={group}
-          row={row}
-          rowIndex={rowIndex}
+          {...rowProps}
           responses={responses ?? {}}
           designValues={designValues ?? {}}
         />
@@ -61,13 +55,13 @@ export function GridRow({ row, rowIndex }: GridRowProps) {
   );
 }
 
-interface StepCellsProps extends GridRowProps {
+interface StepCellsProps extends RowProps {
   group: ColumnGroup;
   responses: NodeResponses;
   designValues: DesignValues;
 }
 
-function StepCells({ group, row, rowIndex, responses, designValues }: StepCellsProps) {
+function StepCells({ group, responses, designValues, ...rowProps }: StepCellsProps) {
   const { tab } = useGridContext();
   const reading = getStepReading(tab.numericSteps, group.step, responses, designValues);
   return (
@@ -78,12 +72,11 @@ function StepCells({ group, row, rowIndex, responses, designValues }: StepCellsP
           <ValueCell
             key={column.id}
             column={column}
-            row={row}
-            rowIndex={rowIndex}
+            {...rowProps}
             result={reading?.value ?? null}
           />
         ) : (
-          <ComparisonCell key={column.id} column={column} row={row} reading={reading} />
+          <ComparisonCell key={column.id} column={column} row={rowProps.row} reading={reading} />
         ),
       )}
     </>

@@ -4,7 +4,7 @@ import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { useThemeTokens } from "@/components";
 import { controlSizes, cornerRadii } from "@/constants";
 
-import { useGridContext } from "./GridContext";
+import { useGridContext, useGridSelection } from "./GridContext";
 import { findColumn } from "./gridLayout";
 import { isSameColumn } from "./selection";
 
@@ -13,7 +13,8 @@ export const HANDLE_DIAMETER = 20;
 /** Rendered outside the rows, so that recycling a row during auto-scroll cannot end the drag. */
 export function SelectionHandle({ gesture }: { gesture: PanGesture }) {
   const { colors } = useThemeTokens();
-  const { layout, selection } = useGridContext();
+  const { layout } = useGridContext();
+  const { selection } = useGridSelection();
   const column = selection && findColumn(layout, (item) => isSameColumn(item, selection.column));
   if (!column) return null;
 

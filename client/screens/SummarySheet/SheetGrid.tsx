@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useEffect, useState } from "react";
+import { memo, useEffect, useMemo, useState } from "react";
 import {
   Animated,
   StyleSheet,
@@ -17,7 +17,13 @@ import { MAX_FONT_SCALE } from "@/constants";
 import type { SheetPermissions } from "@/store/summarySheet/cells";
 import type { SheetRow, SheetTab } from "@/store/summarySheet/sheetTabs";
 
-import { GridContext, type GridEvents } from "./GridContext";
+import {
+  GridContext,
+  GridSelectionContext,
+  useGridSelection,
+  useStableEvents,
+  type GridEvents,
+} from "./GridContext";
 import { GridHeader } from "./GridHeader";
 import { computeGridLayout, findColumn, getMountedGroupRange } from "./gridLayout";
 import { GridRow } from "./GridRow";
@@ -41,8 +47,25 @@ interface SheetGridProps {
   events: GridEvents;
 }
 
+const MemoisedGridRow = memo(GridRow);
+
+/** Passes the selection only to the rows in it, so the other rows keep their props. */
+function SelectableRow({ row, rowIndex }: { row: SheetRow; rowIndex: number }) {
+  const { selection, previewValuesByRowIndex } = useGridSelection();
+  const isSelected =
+    selection !== null && selection.firstIndex <= rowIndex && rowIndex <= selection.lastIndex;
+  return (
+    <MemoisedGridRow
+      row={row}
+      rowIndex={rowIndex}
+      selection={isSelected ? selection : null}
+      previewValue={previewValuesByRowIndex.get(rowIndex)}
+    />
+  );
+}
+
 function renderRow({ item, index }: ListRenderItemInfo<SheetRow>) {
-  return <GridRow row={item} rowIndex={index} />;
+  return <SelectableRow row={item} rowIndex={index} />;
 }
 
 function getRowKey(row: SheetRow): string {
@@ -50,21 +73,29 @@ function getRowKey(row: SheetRow): string {
 }
 
 export function SheetGrid(props: SheetGridProps) {
-  const { tab, width, permissions, sheetSelection, previewValuesByRowIndex, events } = props;
+  const { tab, width, permissions, sheetSelection, previewValuesByRowIndex } = props;
+  const events = useStableEvents(props.events);
   const { selection } = sheetSelection;
   const { colors } = useThemeTokens();
   const { fontScale } = useWindowDimensions();
   const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const layout = computeGridLayout(tab.numericSteps, width, textScale);
+  const layout = useMemo(
+    () => computeGridLayout(tab.numericSteps, width, textScale),
+    [tab.numericSteps, width, textScale],
+  );
   const [scroller] = useState(() => new GridScroller());
   const gestures = useRangeGestures({ tab, layout, permissions }, scroller, sheetSelection);
 
   // Changes only when another group comes into range, not on each scroll event.
   const [renderedOffsetX, setRenderedOffsetX] = useState(0);
   const { firstIndex, lastIndex } = getMountedGroupRange(layout, renderedOffsetX, width);
-  const mountedGroups = layout.groups.slice(firstIndex, lastIndex + 1);
 
   const { animatedOffsetX } = scroller;
+  const grid = useMemo(() => {
+    const mountedGroups = layout.groups.slice(firstIndex, lastIndex + 1);
+    return { ...events, tab, layout, mountedGroups, animatedOffsetX, permissions };
+  }, [events, tab, layout, firstIndex, lastIndex, animatedOffsetX, permissions]);
+
   const handleHorizontalScroll = Animated.event(
     [{ nativeEvent: { contentOffset: { x: animatedOffsetX } } }],
     {
@@ -98,52 +129,43 @@ export function SheetGrid(props: SheetGridProps) {
   }
 
   return (
-    <GridContext
-      value={{
-        ...events,
-        tab,
-        layout,
-        mountedGroups,
-        animatedOffsetX,
-        permissions,
-        selection,
-        previewValuesByRowIndex,
-      }}
-    >
-      <GestureDetector gesture={gestures.longPressGesture}>
-        <View collapsable={false} style={[styles.fill, { backgroundColor: colors.card }]}>
-          <Animated.ScrollView
-            ref={(scrollView: ScrollView | null) => scroller.attachScrollView(scrollView)}
-            testID="sheet-columns"
-            horizontal
-            bounces={false}
-            overScrollMode="never"
-            keyboardShouldPersistTaps="always"
-            scrollEventThrottle={1}
-            onScroll={handleHorizontalScroll}
-          >
-            <View style={{ width: layout.contentWidth }}>
-              <GridHeader />
-              <View testID="sheet-rows" style={styles.fill} onLayout={handleViewportLayout}>
-                <FlashList
-                  ref={(list) => scroller.attachList(list)}
-                  data={tab.rows}
-                  renderItem={renderRow}
-                  keyExtractor={getRowKey}
-                  keyboardShouldPersistTaps="always"
-                  maintainVisibleContentPosition={{ disabled: true }}
-                  onScroll={(event) => scroller.recordOffsetY(event.nativeEvent.contentOffset.y)}
-                  ListHeaderComponent={<SelectionHandle gesture={gestures.handleGesture} />}
-                  ListHeaderComponentStyle={styles.handleLayer}
-                  contentContainerStyle={styles.rows}
-                />
+    <GridContext value={grid}>
+      <GridSelectionContext value={{ selection, previewValuesByRowIndex }}>
+        <GestureDetector gesture={gestures.longPressGesture}>
+          <View collapsable={false} style={[styles.fill, { backgroundColor: colors.card }]}>
+            <Animated.ScrollView
+              ref={(scrollView: ScrollView | null) => scroller.attachScrollView(scrollView)}
+              testID="sheet-columns"
+              horizontal
+              bounces={false}
+              overScrollMode="never"
+              keyboardShouldPersistTaps="always"
+              scrollEventThrottle={1}
+              onScroll={handleHorizontalScroll}
+            >
+              <View style={{ width: layout.contentWidth }}>
+                <GridHeader />
+                <View testID="sheet-rows" style={styles.fill} onLayout={handleViewportLayout}>
+                  <FlashList
+                    ref={(list) => scroller.attachList(list)}
+                    data={tab.rows}
+                    renderItem={renderRow}
+                    keyExtractor={getRowKey}
+                    keyboardShouldPersistTaps="always"
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    onScroll={(event) => scroller.recordOffsetY(event.nativeEvent.contentOffset.y)}
+                    ListHeaderComponent={<SelectionHandle gesture={gestures.handleGesture} />}
+                    ListHeaderComponentStyle={styles.handleLayer}
+                    contentContainerStyle={styles.rows}
+                  />
+                </View>
+                {props.showsTotals && <GridTotals />}
               </View>
-              {props.showsTotals && <GridTotals />}
-            </View>
-          </Animated.ScrollView>
-          <OverflowHint viewportWidth={width} />
-        </View>
-      </GestureDetector>
+            </Animated.ScrollView>
+            <OverflowHint viewportWidth={width} />
+          </View>
+        </GestureDetector>
+      </GridSelectionContext>
     </GridContext>
   );
 }

@@ -22,27 +22,34 @@ const SYNC_PROBLEMS = {
   failed: { tone: "danger", icon: "alert-circle", label: "failed to sync" },
 } as const;
 
-interface ValueCellProps {
-  column: GridValueColumn;
+export interface RowProps {
   row: SheetRow;
   rowIndex: number;
+  /** Null unless the selection includes this row. */
+  selection: Selection | null;
+  /** What Fill down would write into this row of the selected column. */
+  previewValue: number | undefined;
+}
+
+interface ValueCellProps extends RowProps {
+  column: GridValueColumn;
   /** Shown when the column is the result of a calculated step. */
   result: number | null;
 }
 
-export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
+export function ValueCell(props: ValueCellProps) {
+  const { column, row, rowIndex, selection, previewValue, result } = props;
   const { colors } = useThemeTokens();
   const locale = useNumberLocale();
-  const { permissions, selection, previewValuesByRowIndex, onCellPress, onCellLongPress } =
-    useGridContext();
+  const { permissions, onCellPress, onCellLongPress } = useGridContext();
   const cell = useAppSelector((state) => selectCell(state, column, row.nodeId), shallowEqual);
 
   const isResult = column.step.input === "calculated" && column.field === "measured";
   const value = isResult ? result : cell.value;
   const text = cell.isNotApplicable ? "N/A" : value === null ? null : formatNumber(value, locale);
-  const isSelected = selection !== null && containsCell(selection, column, rowIndex);
-  const previewValue = isSelected ? previewValuesByRowIndex.get(rowIndex) : undefined;
-  const previewText = previewValue === undefined ? null : formatNumber(previewValue, locale);
+  const isSelected = selection !== null && isSameColumn(selection.column, column);
+  const previewText =
+    isSelected && previewValue !== undefined ? formatNumber(previewValue, locale) : null;
   const syncState = cell.response?.sync_state;
   const problem =
     syncState === "conflict" || syncState === "failed" ? SYNC_PROBLEMS[syncState] : null;
@@ -96,11 +103,6 @@ export function ValueCell({ column, row, rowIndex, result }: ValueCellProps) {
       {content}
     </View>
   );
-}
-
-function containsCell(selection: Selection, column: GridValueColumn, rowIndex: number): boolean {
-  const isInRange = selection.firstIndex <= rowIndex && rowIndex <= selection.lastIndex;
-  return isInRange && isSameColumn(selection.column, column);
 }
 
 function SelectionOutline({ selection, rowIndex }: { selection: Selection; rowIndex: number }) {

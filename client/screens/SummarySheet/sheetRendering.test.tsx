@@ -42,6 +42,16 @@ test("a keystroke re-renders only its row and the totals", async () => {
   expect(mockCommittedIds).toEqual(new Set(["SD-3", "totals"]));
 });
 
+test("Next re-renders only the row that it leaves and the row that it enters", async () => {
+  await renderSheet({ cells: Array(50).fill(500) });
+  await pressButton("SD-3, Airflow measured: 500");
+  mockCommittedIds.clear();
+
+  await pressButton("Next row");
+
+  expect([...mockCommittedIds].filter((id) => id.startsWith("SD-"))).toEqual(["SD-3", "SD-4"]);
+});
+
 test("a sheet of 1,000 rows mounts about a screenful", async () => {
   await renderSheet({ cells: Array(1000).fill(500) });
 
