@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spaceScale } from "@/constants";
 
@@ -26,10 +25,6 @@ interface ActionMenuSheetProps {
 }
 
 export function ActionMenuSheet({ actions, ...sheetProps }: ActionMenuSheetProps) {
-  useEffect(() => {
-    if (sheetProps.isVisible) Keyboard.dismiss();
-  }, [sheetProps.isVisible]);
-
   function handleActionPress(action: MenuAction) {
     sheetProps.onClose();
     action.onPress();

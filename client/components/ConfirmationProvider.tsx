@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from "react";
-import { Keyboard } from "react-native";
 
 import { ConfirmationDialog, type ConfirmationOptions } from "./ConfirmationDialog";
 
@@ -16,7 +15,6 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
 
   const requestConfirmation = useCallback<RequestConfirmation>((options) => {
-    Keyboard.dismiss();
     return new Promise((resolve) => {
       setRequest((replacedRequest) => {
         // A double tap replaces the first request, which counts as cancelled.

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Modal, Platform, StyleSheet } from "react-native";
+import { useLayoutEffect, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -19,6 +19,11 @@ export function OverlayWindow({
   accessibilityLabel,
   children,
 }: OverlayWindowProps) {
+  // On iOS an input behind the overlay would keep the keyboard and receive what the user types.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   // Both containers are native roots outside the app's GestureHandlerRootView.
   const content = (
     <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onRequestClose}>

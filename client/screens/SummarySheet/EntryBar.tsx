@@ -46,6 +46,8 @@ export function EntryBar(props: EntryBarProps) {
   });
   const hasError = entry.errorMessage !== null;
 
+  // For a bar that becomes active again. Android can run this before it has attached a new input,
+  // which opens no keyboard, so the input also has autoFocus.
   useLayoutEffect(() => {
     if (isActive) inputRef.current?.focus();
   }, [isActive]);
@@ -109,6 +111,7 @@ export function EntryBar(props: EntryBarProps) {
               ref={inputRef}
               accessibilityLabel={`${row.label}, ${describeColumn(column)}`}
               value={entry.text}
+              autoFocus
               inputMode="decimal"
               selection={selection}
               submitBehavior="submit"

@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, useState } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 
 import {
   AppButton,
@@ -14,6 +14,7 @@ import {
 import { cornerRadii, spaceScale } from "@/constants";
 import { formatNumber } from "@/domain/numberFormat";
 import { parseNumberInput } from "@/domain/numbers";
+import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { getFillWrites, type FillPreview, type FillRequest } from "@/store/summarySheet/fillThunks";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
@@ -42,6 +43,8 @@ interface FillSeriesSheetProps {
 export function FillSeriesSheet(props: FillSeriesSheetProps) {
   const { baseRequest, rows, onOverwriteChange, onFill, onClose } = props;
   const locale = useNumberLocale();
+  const inputRef = useRef<TextInput>(null);
+  useAutoFocus(inputRef);
   const [incrementText, setIncrementText] = useState("");
   const [direction, setDirection] = useState(1);
 
@@ -75,13 +78,13 @@ export function FillSeriesSheet(props: FillSeriesSheetProps) {
         onChange={setDirection}
       />
       <LabeledTextField
+        ref={inputRef}
         label="Change per row"
         value={incrementText}
         onChangeText={setIncrementText}
         suffix={request.column.step.unit}
         error={parsed.isValid ? undefined : parsed.message}
         inputMode="decimal"
-        autoFocus
       />
       {problem && <InlineNotice tone="danger" title={problem.title} message={problem.detail} />}
       {preview && !problem && (

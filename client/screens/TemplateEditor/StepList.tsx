@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import ReorderableList, {
   reorderItems,
   type ReorderableListReorderEvent,
@@ -55,13 +55,8 @@ export function StepList({ control, savedSteps, isReadOnly, children }: StepList
   const isFull = steps.length >= MAX_STEPS_PER_VERSION;
   const canAdd = !isReadOnly && !isFull;
 
-  function handleEdit(step: Step) {
-    Keyboard.dismiss();
-    setOpenStep(step);
-  }
-
   function handleAdd() {
-    handleEdit(createBlankStep(dispatch(createUuid())));
+    setOpenStep(createBlankStep(dispatch(createUuid())));
   }
 
   function handleChangeSteps(nextSteps: Step[]) {
@@ -133,7 +128,7 @@ export function StepList({ control, savedSteps, isReadOnly, children }: StepList
             startsBlank={needsNewKey(step, savedSteps)}
             isLast={index === steps.length - 1}
             isReadOnly={isReadOnly}
-            onEdit={handleEdit}
+            onEdit={setOpenStep}
           />
         )}
       />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   AppButton,
@@ -21,11 +21,6 @@ export function UnitField({ control }: { control: StepFormControl }) {
   const { field, fieldState } = useController({ control, name: "unit" });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
-  function handleOpen() {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
   function handleSelect(unit: string) {
     field.onChange(unit);
     setIsPickerVisible(false);
@@ -45,7 +40,7 @@ export function UnitField({ control }: { control: StepFormControl }) {
             onChangeText={field.onChange}
           />
         </View>
-        <AppButton label="Choose unit" variant="tinted" onPress={handleOpen} />
+        <AppButton label="Choose unit" variant="tinted" onPress={() => setIsPickerVisible(true)} />
       </View>
       <BottomSheet
         isVisible={isPickerVisible}

@@ -1,10 +1,11 @@
-import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { useRef, useState } from "react";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { AppButton, BottomSheet, LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { formatNumber } from "@/domain/numberFormat";
 import { exceedsLength, isBlank, sanitiseText } from "@/domain/text";
+import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { describeError } from "@/lib/api/errorMessages";
@@ -37,6 +38,8 @@ export function ExplanationSheet({
 }: ExplanationSheetProps) {
   const confirmDiscard = useDiscardConfirmation();
   const locale = useNumberLocale();
+  const inputRef = useRef<TextInput>(null);
+  useAutoFocus(inputRef);
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState<string | null>(null);
   // The revision on screen at opening, so that a pull while the user types causes a conflict.
@@ -77,6 +80,7 @@ export function ExplanationSheet({
       }
     >
       <LabeledTextField
+        ref={inputRef}
         label={label}
         placeholder={placeholder}
         value={text}
@@ -84,7 +88,6 @@ export function ExplanationSheet({
         error={lengthError ?? submitError}
         characterLimit={MAX_TEXT_LENGTH}
         multiline
-        autoFocus
       />
     </BottomSheet>
   );

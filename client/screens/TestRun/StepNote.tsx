@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText, LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
+import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useTextEntry } from "@/hooks/useTextEntry";
 
 import { EntryError, SaveIndicator } from "./SaveIndicator";
@@ -25,6 +26,7 @@ export function StepNote({ editor, onEdit }: StepNoteProps) {
     },
   });
   const inputProps = useEntryInput({ stepIndex: editor.stepIndex, slot: "note" }, entry);
+  useAutoFocus(inputProps.ref, editor.content.note === "");
   return (
     <View style={styles.note}>
       <View style={styles.labelRow}>
@@ -39,7 +41,6 @@ export function StepNote({ editor, onEdit }: StepNoteProps) {
         isLabelHidden
         placeholder="What should the reviewer know?"
         multiline
-        autoFocus={editor.content.note === ""}
         characterLimit={MAX_TEXT_LENGTH}
         style={styles.input}
       />

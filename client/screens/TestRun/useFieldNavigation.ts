@@ -39,7 +39,8 @@ export function useFieldNavigation(
         handlesRef.current.set(ordinal, handle);
         if (pendingOrdinalRef.current === ordinal) {
           pendingOrdinalRef.current = null;
-          handle.focus();
+          // Android runs a focus command before the mount of the same frame, and opens no keyboard.
+          requestAnimationFrame(handle.focus);
         }
         return () => void handlesRef.current.delete(ordinal);
       },

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
-import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppIcon, AppText, SpringPressable, useThemeTokens, type IconName } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
@@ -36,18 +36,13 @@ export function PhotoStrip({
   const availablePhotoIds = photoIds.filter((photoId) => !awaitedPhotoIds.includes(photoId));
   const thumbnailStyle = [styles.thumbnail, { backgroundColor: colors.mutedFill }];
 
-  function handleOpen(photoId: string) {
-    Keyboard.dismiss();
-    setViewedPhotoId(photoId);
-  }
-
   return (
     <View style={styles.strip}>
       {availablePhotoIds.map((photoId, index) => (
         <SpringPressable
           key={photoId}
           accessibilityLabel={`View photo ${index + 1} of ${title}`}
-          onPress={() => handleOpen(photoId)}
+          onPress={() => setViewedPhotoId(photoId)}
           style={thumbnailStyle}
         >
           <ThumbnailImage projectId={projectId} photoId={photoId} />
