@@ -13,6 +13,7 @@ import {
   useToast,
 } from "@/components";
 import { formatCount } from "@/domain/countFormat";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { toFailure } from "@/lib/api/apiError";
 import type { PickedDocument } from "@/lib/device/adapters";
 import {
@@ -69,6 +70,8 @@ export function ImportSteps({
     confirmation.reset();
     setStep(nextStep);
   }
+
+  useHardwareBack(step === "Preview" && !confirmation.isLoading, () => handleChangeStep("Columns"));
 
   if (!preview) {
     const isUnreadable = toFailure(error).code === "unreadable_schedule";

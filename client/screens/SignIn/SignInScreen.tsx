@@ -12,6 +12,7 @@ import {
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import type { AppScreenProps } from "@/navigation/routes";
 import { selectAccount } from "@/store/session/sessionSlice";
 
@@ -30,6 +31,7 @@ export function SignInScreen({ navigation }: AppScreenProps<"SignIn">) {
   const isRenewal = account !== null;
   const [email, setEmail] = useState(account?.email ?? "");
   const [isCodeSent, setIsCodeSent] = useState(false);
+  useHardwareBack(isCodeSent, () => setIsCodeSent(false));
 
   function handleCodeSent(recipient: string) {
     setEmail(recipient);

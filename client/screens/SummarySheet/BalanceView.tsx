@@ -7,6 +7,7 @@ import { ActionBar, DetailHeader, SegmentedControl, useBottomInset } from "@/com
 import { spaceScale } from "@/constants";
 import type { Step } from "@/domain/entities";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNodeResponses } from "@/hooks/useNodeResponses";
 import { selectCanEditResponses } from "@/store/openProject/selectors";
 import { createBalanceSelector, type Branch } from "@/store/summarySheet/balance";
@@ -68,6 +69,7 @@ export function BalanceView({
   const field = chosenField ?? (step.records_initial && hasUnreadOutlet ? "initial" : "measured");
   const [storedSession, setSession] = useState<EditSession | null>(null);
   const session = canEnter ? storedSession : null;
+  useHardwareBack(session !== null, () => setSession(null));
   const sections = useVisibleSections(session !== null);
 
   const outletsByNodeId = new Map(outlets.map((outlet) => [outlet.nodeId, outlet]));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppButton, DetailHeader, EmptyListMessage, IconButton } from "@/components";
 import { spaceScale } from "@/constants";
 import type { EquipmentNode } from "@/domain/entities";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNodeResponses } from "@/hooks/useNodeResponses";
 import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
 import type { SheetTab } from "@/store/summarySheet/sheetTabs";
@@ -38,6 +39,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
   const responsesStatus = useNodeResponses(tab.nodeIds);
   const sheet = useSheet(projectId, tab);
   const { selection, editCell, clearSelection } = sheet.sheetSelection;
+  useHardwareBack(selection !== null, clearSelection);
   const editedCell = selection?.mode === "edit" ? selection : null;
   const sections = useVisibleSections(editedCell !== null);
 

@@ -15,6 +15,7 @@ import { getNodePath, getNodeTitle } from "@/domain/nodeNames";
 import { toggleMember } from "@/domain/sets";
 import { getAllowedChildKinds } from "@/domain/tree";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useSyncOnLeave } from "@/hooks/useSyncOnLeave";
 import type { AppRouteParams, AppScreenProps } from "@/navigation/routes";
 import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
@@ -72,6 +73,7 @@ function TreeLevelEditor({ projectId, parentId }: AppRouteParams["TreeEditor"]) 
   const selectedNodes = nodes.filter((node) => selectedIds?.has(node.id));
   const isAllSelected = selectedNodes.length === nodes.length;
   const isSelecting = selectedIds !== null && nodes.length > 0;
+  useHardwareBack(isSelecting, () => setSelectedIds(null));
 
   function handleAdd() {
     setSelectedIds(null);
