@@ -83,6 +83,7 @@ test("dragging a row changes the order of the tree", async ({
   await page.getByRole("button", { name: "Drag to reorder SD-1" }).hover();
   const handle = (await page.getByRole("button", { name: "Drag to reorder SD-3" }).boundingBox())!;
   await page.mouse.down();
+  await page.waitForTimeout(300);
   await page.mouse.move(handle.x + handle.width / 2, handle.y + handle.height, { steps: 30 });
   await page.mouse.up();
   await expect(page.getByTestId(/^editor-row-SD/)).toHaveText([/SD-2/, /SD-3/, /SD-1/]);

@@ -6,9 +6,20 @@ import { useReorderableDrag } from "react-native-reorderable-list";
 import { AppIcon, playPressHaptic } from "@/components";
 import { controlSizes } from "@/constants";
 
+/** Activating the pan cancels a press, so it must exceed the movement of a finger during a tap. */
+const PAN_ACTIVATION_DISTANCE = 8;
+/** A drag that started on touch could outlast a quick tap, and leave the list unable to scroll. */
+const DRAG_DELAY_MS = 120;
+
 /** The panGesture of a ReorderableList. It ignores sideways drags, so swiping back still works. */
 export function useReorderGesture(): PanGesture {
-  return useMemo(() => Gesture.Pan().activeOffsetY([-1, 1]).failOffsetX([-20, 20]), []);
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+        .failOffsetX([-20, 20]),
+    [],
+  );
 }
 
 interface ReorderHandleProps {
@@ -20,7 +31,7 @@ interface ReorderHandleProps {
 export function ReorderHandle({ label }: ReorderHandleProps) {
   const startDrag = useReorderableDrag();
 
-  function handlePressIn() {
+  function handleLongPress() {
     playPressHaptic();
     startDrag();
   }
@@ -29,7 +40,8 @@ export function ReorderHandle({ label }: ReorderHandleProps) {
     <Pressable
       role="button"
       accessibilityLabel={`Drag to reorder ${label}`}
-      onPressIn={handlePressIn}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={handleLongPress}
       style={styles.handle}
     >
       <AppIcon name="menu" />
