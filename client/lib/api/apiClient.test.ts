@@ -28,6 +28,7 @@ test("request sends the token as a bearer header", async () => {
 
 test.each([
   [200, HTML, "unexpected_reply"],
+  [200, "", "unexpected_reply"],
   [401, HTML, "unexpected_reply"],
   [401, buildErrorBody("unauthenticated"), "unauthorized"],
   [403, buildErrorBody("forbidden"), "refused"],

@@ -2,7 +2,7 @@ import createClient, { type Client } from "openapi-fetch";
 
 import type { FileTransfer } from "@/lib/device/adapters";
 
-import { createReplyError } from "./apiError";
+import { ApiError, createReplyError } from "./apiError";
 import { runWithTimeout } from "./requestTimeout";
 import type { paths } from "./schema.generated";
 
@@ -35,6 +35,8 @@ export function createApiClient({ apiUrl, fetch, token }: ApiClientOptions): Api
     });
     const { data, error, response } = await call(client);
     if (!response.ok) throw createReplyError(response.status, error);
+    // If the connection drops after the headers, Android's fetch resolves with an empty body.
+    if (data === undefined && response.status !== 204) throw new ApiError("unexpected_reply");
     return data as Data;
   }
 
