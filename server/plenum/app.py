@@ -3,6 +3,7 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from flask import Response
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -63,7 +64,14 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count, x_proto=0)  # type: ignore[method-assign]
     # Flask runs these in reverse order, so row locks are released before compression starts.
     app.after_request(commit_successful_request)
+    app.after_request(prevent_caching)
     return app
+
+
+def prevent_caching(response: Response) -> Response:
+    """Without this header iOS writes replies to its URL cache, which outlives a sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 def build_flask_config(settings: Settings) -> dict[str, Any]:
