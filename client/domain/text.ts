@@ -18,3 +18,10 @@ export function exceedsLength(text: string, maxLength: number): boolean {
 export function isBlank(text: string | null): boolean {
   return text === null || text.trim() === "";
 }
+
+// Hermes constructs a collator for each localeCompare call, which makes a sort many times slower.
+const NAME_COLLATOR = new Intl.Collator();
+
+export function compareNames(left: string, right: string): number {
+  return NAME_COLLATOR.compare(left, right);
+}

@@ -1,5 +1,6 @@
 import type { Project, ProjectStatus, WorkType } from "@/domain/entities";
 import { createSearchMatcher } from "@/domain/search";
+import { compareNames } from "@/domain/text";
 
 export interface ProjectFilters {
   searchText: string;
@@ -18,7 +19,7 @@ const STATUS_ORDER: ProjectStatus[] = ["in_progress", "assigned", "submitted", "
 
 function compareProjects(left: Project, right: Project): number {
   const statusDifference = STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status);
-  return statusDifference || left.name.localeCompare(right.name);
+  return statusDifference || compareNames(left.name, right.name);
 }
 
 /** Returns the matching projects in display order. */

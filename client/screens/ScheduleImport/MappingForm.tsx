@@ -9,6 +9,7 @@ import {
   SurfaceCard,
 } from "@/components";
 import { formatByteCount } from "@/domain/countFormat";
+import { compareNames } from "@/domain/text";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import type { PickedDocument } from "@/lib/device/adapters";
 import type { ScheduleOptions, SchedulePreview } from "@/store/scheduleImportApi";
@@ -50,7 +51,7 @@ export function MappingForm({
     { value: null, label: "None" },
     ...templates
       .map(({ id, name }) => ({ value: id, label: name }))
-      .sort((left, right) => left.label.localeCompare(right.label)),
+      .sort((left, right) => compareNames(left.label, right.label)),
   ];
 
   /** These options change the columns or the steps, so the server proposes a new mapping. */

@@ -1,4 +1,5 @@
 import type { WorkType } from "@/domain/entities";
+import { compareNames } from "@/domain/text";
 import type { CatalogueTemplate } from "@/lib/database";
 import { createSearchMatcher } from "@/domain/search";
 
@@ -27,5 +28,5 @@ export function filterTemplates(
         (filters.workType === null || template.work_type === filters.workType) &&
         matchesSearch(template.name),
     )
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => compareNames(left.name, right.name));
 }

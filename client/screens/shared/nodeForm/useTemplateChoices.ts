@@ -1,4 +1,5 @@
 import type { TemplateVersion } from "@/domain/entities";
+import { compareNames } from "@/domain/text";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { selectTemplateVersions } from "@/store/openProject/selectors";
@@ -22,5 +23,5 @@ export function useTemplateChoices(attachedId: string | null): TemplateChoice[] 
   if (attachedVersion && !choices.some((choice) => choice.id === attachedId)) {
     choices.push(createChoice(attachedVersion.template_name, attachedVersion));
   }
-  return choices.sort((left, right) => left.name.localeCompare(right.name));
+  return choices.sort((left, right) => compareNames(left.name, right.name));
 }
