@@ -41,7 +41,7 @@ export interface FileDownload extends FileTransfer {
 
 /** Each path is relative to the document directory, whose location changes when iOS updates the app. */
 export interface FileStorage {
-  /** Resizes the captured image at sourceUri and stores it as a JPEG at path. */
+  /** Stores the captured image at sourceUri as a resized JPEG at path. It may delete the source. */
   storePhoto(sourceUri: string, path: string): Promise<void>;
   /** Resolves to null if no file exists at path. */
   getUri(path: string): Promise<string | null>;

@@ -24,6 +24,8 @@ async function moveIntoDocuments(source: File, path: string): Promise<void> {
 export const fileStorage: FileStorage = {
   async storePhoto(sourceUri, path) {
     await moveIntoDocuments(new File(await resizePhoto(sourceUri)), path);
+    // The camera's original is several times larger, and would stay in the cache directory.
+    new File(sourceUri).delete();
   },
 
   async getUri(path) {
@@ -58,8 +60,13 @@ export const fileStorage: FileStorage = {
   async download({ url, headers, signal, validateBody }, path) {
     // Android streams into the destination, so a failed download would leave a partial file.
     const temporaryFile = new File(Paths.cache, randomUUID());
-    await File.downloadFileAsync(url, temporaryFile, { headers, signal });
-    validateBody?.(await temporaryFile.bytes());
+    try {
+      await File.downloadFileAsync(url, temporaryFile, { headers, signal });
+      validateBody?.(await temporaryFile.bytes());
+    } catch (error) {
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw error;
+    }
     await moveIntoDocuments(temporaryFile, path);
   },
 
