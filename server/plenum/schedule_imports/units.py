@@ -33,7 +33,7 @@ ALTERNATIVE_SPELLINGS = {
 }
 # The unit picker does not offer these, but a column in one of them must not pass as another unit.
 OTHER_UNITS = {
-    Quantity.AIRFLOW: ("m³/min", "CFH", "CFS"),
+    Quantity.AIRFLOW: ("m³/min", "CFH", "CFS", "kCFM", "MCFM"),
     Quantity.WATER_FLOW: ("L/min", "LPM", "L/h", "GPH", "kg/s", "kg/h"),
     Quantity.PRESSURE: ("mbar", "hPa", "m H₂O", "mmHg"),
     Quantity.TEMPERATURE: ("K",),

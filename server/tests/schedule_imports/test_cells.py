@@ -90,6 +90,7 @@ def test_invalid_cell_is_named_with_its_reason(text, expected_text):
         "Max airflow [m³/min]",
         "Max airflow (dm³/s)",
         "Max airflow (CFM/ft²)",
+        "Max airflow (kCFM)",
     ],
 )
 def test_other_unit_in_the_heading_is_reported_once_for_the_column(heading):
