@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     minHeight: controlSizes.button,
     flexDirection: "row",
     flexWrap: "wrap",
+    columnGap: spaceScale.lg,
     alignItems: "center",
     justifyContent: "space-between",
     marginTop: spaceScale.xs,
