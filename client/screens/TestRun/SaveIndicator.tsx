@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppButton, AppIcon, AppText, FieldError } from "@/components";
+import { AppIcon, AppText } from "@/components";
 import { spaceScale } from "@/constants";
-import type { FieldEntry, SaveState } from "@/hooks/useFieldEntry";
+import type { SaveState } from "@/hooks/useFieldEntry";
 
 const INDICATORS = {
   saving: { label: "Saving", icon: "clock", color: "textMuted" },
@@ -27,23 +27,6 @@ export function SaveIndicator({ saveStates }: { saveStates: SaveState[] }) {
   );
 }
 
-/** The reason that entry is not saved, with Retry if its text is valid and the write failed. */
-export function EntryError<Value>({ entry }: { entry: FieldEntry<Value> }) {
-  if (entry.errorMessage === null) return null;
-  const isTextValid = entry.value !== null || entry.text === "";
-  return (
-    <View style={styles.row}>
-      <View style={styles.message}>
-        <FieldError message={entry.errorMessage} />
-      </View>
-      {isTextValid && (
-        <AppButton variant="link" size="compact" label="Retry" onPress={entry.retrySave} />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spaceScale.xs },
-  message: { flex: 1 },
 });

@@ -5,9 +5,10 @@ import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useTextEntry } from "@/hooks/useTextEntry";
 
-import { EntryError, SaveIndicator } from "./SaveIndicator";
+import { SaveIndicator } from "./SaveIndicator";
 import { useEntryInput } from "./useEntryInput";
 import type { StepResponseEditor } from "./useStepResponse";
+import { EntryError } from "./EntryError";
 
 interface StepNoteProps {
   editor: StepResponseEditor;

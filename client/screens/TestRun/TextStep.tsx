@@ -2,10 +2,10 @@ import { LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { useTextEntry } from "@/hooks/useTextEntry";
 
-import { EntryError } from "./SaveIndicator";
 import type { StepBodyProps } from "./stepBody";
 import { StepStatus, StepTitle } from "./StepTitle";
 import { useEntryInput } from "./useEntryInput";
+import { EntryError } from "./EntryError";
 
 export function TextStep({ editor, commands, children }: StepBodyProps) {
   const { step, stepIndex } = editor;
