@@ -1,7 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { NumberLocale } from "@/domain/entities";
-
 import type { AppThunk } from "./types";
 
 export const LOW_STORAGE_BYTE_COUNT = 200_000_000;
@@ -43,16 +41,4 @@ export function refreshFreeStorage(): AppThunk {
       adapters.crashReporter.reportError(error);
     }
   };
-}
-
-export function getNumberLocale(): AppThunk<NumberLocale> {
-  return (_dispatch, _getState, { adapters }) => adapters.numberLocale;
-}
-
-export function getAppVersion(): AppThunk<string> {
-  return (_dispatch, _getState, { adapters }) => adapters.appVersion;
-}
-
-export function createUuid(): AppThunk<string> {
-  return (_dispatch, _getState, { adapters }) => adapters.createUuid();
 }

@@ -17,13 +17,14 @@ import { spaceScale } from "@/constants";
 import { ROLE_LABELS } from "@/domain/labels";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { TabScreenProps } from "@/navigation/routes";
-import { getAppVersion, selectIsOnline } from "@/store/device";
+import { selectIsOnline } from "@/store/device";
 import { useAccount } from "@/hooks/useAccount";
 
 import { SessionExpiredNotice } from "../shared/SessionExpiredNotice";
 import { PreferencesCard } from "./PreferencesCard";
 import { SignOutRow } from "./SignOutRow";
 import { StorageSection } from "./StorageSection";
+import { getAppVersion } from "@/store/adapterThunks";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
   const dispatch = useAppDispatch();

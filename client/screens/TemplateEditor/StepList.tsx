@@ -23,7 +23,6 @@ import { MAX_STEPS_PER_VERSION } from "@/domain/limits";
 import { findBrokenCalculation, needsNewKey } from "@/domain/stepEdits";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { createUuid } from "@/store/device";
 
 import { useReorderGesture } from "../shared/ReorderHandle";
 import { createBlankStep } from "./stepForm";
@@ -31,6 +30,7 @@ import { describeStep } from "./stepPresentation";
 import { StepRow } from "./StepRow";
 import { StepSheet } from "./StepSheet";
 import type { TemplateFormControl } from "./useTemplateForm";
+import { createUuid } from "@/store/adapterThunks";
 
 /** With more steps than this, the Add step button is off screen, so the heading gets one too. */
 const SHORT_LIST_STEP_COUNT = 5;

@@ -2,7 +2,7 @@ import { useCameraPermissions } from "expo-camera";
 import { useEffect } from "react";
 
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { openSystemSettings, subscribeToForeground } from "@/store/systemSettings";
+import { openSystemSettings, subscribeToForeground } from "@/store/adapterThunks";
 
 export interface CameraAccess {
   isDenied: boolean;
