@@ -15,8 +15,6 @@ import { RowPressable } from "./RowPressable";
 import { useThemeTokens } from "./ThemeTokensProvider";
 
 interface KeyboardBarProps {
-  /** Defaults to whether the keyboard is open. */
-  isVisible?: boolean;
   /** Names the focused input. */
   label?: string;
   /** Each defaults to moving the focus among the mounted inputs. */
@@ -24,7 +22,7 @@ interface KeyboardBarProps {
   onNext?(): void;
   hasPrevious?: boolean;
   hasNext?: boolean;
-  onDone?(): void;
+
   /** Shows the ± key, since numeric keypads may lack a minus key. */
   onToggleSign?(): void;
 }
@@ -39,19 +37,18 @@ function focusNextInput() {
 
 /** Its parent must reach the bottom of the window, as the footer slot of ScreenLayout does. */
 export function KeyboardBar({
-  isVisible,
   label,
   onPrevious = focusPreviousInput,
   onNext = focusNextInput,
   hasPrevious = true,
   hasNext = true,
-  onDone = Keyboard.dismiss,
+
   onToggleSign,
 }: KeyboardBarProps) {
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
-  if (!(isVisible ?? isKeyboardOpen)) return null;
+  if (!isKeyboardOpen) return null;
   return (
     <KeyboardStickyView style={styles.container}>
       <View
@@ -99,7 +96,12 @@ export function KeyboardBar({
             </AppText>
           </RowPressable>
         )}
-        <AppButton variant="link" label="Done" onPress={onDone} style={styles.doneButton} />
+        <AppButton
+          variant="link"
+          label="Done"
+          onPress={Keyboard.dismiss}
+          style={styles.doneButton}
+        />
       </View>
     </KeyboardStickyView>
   );

@@ -12,7 +12,6 @@ interface SegmentedControlProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value;
   onChange(value: Value): void;
-  disabled?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -20,7 +19,6 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  disabled,
 }: SegmentedControlProps<Value>) {
   const { colors } = useThemeTokens();
   return (
@@ -37,7 +35,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={option.label}
-            disabled={disabled}
+
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
