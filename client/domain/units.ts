@@ -54,7 +54,7 @@ export function allowsNegative(unit: string): boolean {
 }
 
 /** A calculated result may be negative in any unit, and so may its design value. */
-export function allowsNegativeDesign({ input, unit }: Pick<Step, "input" | "unit">): boolean {
+export function allowsNegativeInStep({ input, unit }: Pick<Step, "input" | "unit">): boolean {
   return input === "calculated" || allowsNegative(unit);
 }
 

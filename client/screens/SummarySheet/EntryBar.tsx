@@ -13,12 +13,13 @@ import {
   useThemeTokens,
 } from "@/components";
 import { contentColumn, controlSizes, cornerRadii, fontFamilies, spaceScale } from "@/constants";
-import { isNegativeAllowed, type ValueColumn } from "@/store/summarySheet/cells";
+import type { ValueColumn } from "@/store/summarySheet/cells";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import { describeColumn } from "./gridLayout";
 import { useCellEntry } from "./useCellEntry";
 import { useIsLandscapePhone } from "./useSheetViewport";
+import { allowsNegativeInStep } from "@/domain/units";
 
 interface EntryBarProps {
   column: ValueColumn;
@@ -127,7 +128,7 @@ export function EntryBar(props: EntryBarProps) {
               {column.step.unit}
             </AppText>
           </View>
-          {isNegativeAllowed(column.step) && <SignKey onPress={handleToggleSign} />}
+          {allowsNegativeInStep(column.step) && <SignKey onPress={handleToggleSign} />}
           <IconButton
             icon="chevron-up"
             accessibilityLabel="Previous row"

@@ -50,7 +50,7 @@ export function FillSeriesSheet(props: FillSeriesSheetProps) {
 
   const parsed = parseNumberInput(incrementText, { locale, allowsNegative: false });
   const increment = parsed.isValid && parsed.value !== null ? direction * parsed.value : null;
-  const request = { ...baseRequest, increment: increment ?? 0 };
+  const request = { ...baseRequest, increment };
   const preview = useFillPreview(request);
   const writeCount = preview && increment !== null ? getFillWrites(preview.plan).length : 0;
   const problem = preview?.plan.status === "invalid" ? describeFill(preview, rows, locale) : null;

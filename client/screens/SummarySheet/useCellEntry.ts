@@ -10,6 +10,7 @@ import {
   type ValueColumn,
 } from "@/store/summarySheet/cells";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
+import { allowsNegativeInStep } from "@/domain/units";
 
 export function useCellEntry(column: ValueColumn, { nodeId, label }: SheetRow): NumberEntry {
   const dispatch = useAppDispatch();
@@ -26,7 +27,7 @@ export function useCellEntry(column: ValueColumn, { nodeId, label }: SheetRow): 
     value: cell.value,
     baseRev: cell.response?.base_rev ?? null,
     unit: column.step.unit,
-    isNegativeAllowed: isNegativeAllowed(column.step),
+    isNegativeAllowed: allowsNegativeInStep(column.step),
     save: saveValue,
   });
 }

@@ -33,7 +33,7 @@ export function useSheet(projectId: string, tab: SheetTab) {
   const fillRequest: FillRequest | null = range && {
     column: range.column,
     nodeIds: range.rows.map((row) => row.nodeId),
-    increment: 0,
+    increment: null,
     overwrite,
   };
   const fillPreview = useFillPreview(fillRequest);

@@ -3,7 +3,7 @@ import { Controller, useWatch } from "react-hook-form";
 import { createSelectOptions, FieldFrame, SegmentedControl } from "@/components";
 import type { DesignSource } from "@/domain/entities";
 import { DESIGN_SOURCE_LABELS } from "@/domain/labels";
-import { allowsNegativeDesign } from "@/domain/units";
+import { allowsNegativeInStep } from "@/domain/units";
 
 import { FormTextField } from "../shared/FormTextField";
 import type { StepFormControl } from "./stepForm";
@@ -46,7 +46,7 @@ export function DesignFields({ control }: DesignFieldsProps) {
           suffix={unit}
           // A decimal pad has no minus key.
           keyboardType={
-            allowsNegativeDesign({ input, unit }) ? "numbers-and-punctuation" : "decimal-pad"
+            allowsNegativeInStep({ input, unit }) ? "numbers-and-punctuation" : "decimal-pad"
           }
         />
       )}

@@ -9,7 +9,7 @@ import {
 import { parseNumberInput } from "@/domain/numbers";
 import { exceedsLength, sanitiseText } from "@/domain/text";
 import { createTextSchema } from "@/domain/textSchemas";
-import { allowsNegativeDesign } from "@/domain/units";
+import { allowsNegativeInStep } from "@/domain/units";
 import type { StepFormValues } from "./stepFormValues";
 
 type NumberFieldName = Exclude<keyof Tolerance, "tolerance_kind"> | "design_fixed" | "factor";
@@ -50,7 +50,7 @@ export class StepFieldReader {
     const unit = parsedUnit.data ?? "";
     if (design_source === "none") return { unit };
     if (design_source === "per_equipment") return { unit, design_source, ...this.readTolerance() };
-    const design_fixed = this.readNumber("design_fixed", allowsNegativeDesign({ input, unit }));
+    const design_fixed = this.readNumber("design_fixed", allowsNegativeInStep({ input, unit }));
     if (this.fields.design_fixed.trim() === "")
       this.addIssue("design_fixed", "Enter the design value.");
     return { unit, design_source, design_fixed, ...this.readTolerance() };

@@ -3,7 +3,6 @@ import type { DesignValues, DisplayedResponse, EntryMethod, Step } from "@/domai
 import type { FillCell } from "@/domain/fill";
 import { evaluateReading, getDesignValue } from "@/domain/tolerance";
 import type { StepReading } from "@/domain/totals";
-import { allowsNegative } from "@/domain/units";
 import type { ResponseEdit } from "@/lib/database";
 
 import { saveDesignValues, saveResponses } from "../openProject/editThunks";
@@ -44,11 +43,6 @@ export function isColumnEditable({ step, field }: ValueColumn, permissions: Shee
   return field === "design"
     ? permissions.canEditDesignValues && step.design_source === "per_equipment"
     : permissions.canEditReadings && step.input === "number";
-}
-
-/** A calculated result may be negative in any unit, and so may its design value. */
-export function isNegativeAllowed(step: Step): boolean {
-  return step.input === "calculated" || allowsNegative(step.unit);
 }
 
 export function getResponseField(field: ValueField): "initial_num" | "value_num" {

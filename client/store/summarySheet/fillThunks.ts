@@ -1,25 +1,25 @@
 import { lruMemoize } from "@reduxjs/toolkit";
 
-import { computeFillSeries, type FillPlan, type FillWrite } from "@/domain/fill";
+import { computeFillDown, computeFillSeries, type FillPlan, type FillWrite } from "@/domain/fill";
 
 import type { AppState, AppThunk } from "../types";
 import {
   CLEARED_NA_MARK,
   getResponseField,
-  isNegativeAllowed,
   saveCells,
   selectCell,
   type CellEdit,
   type SheetCell,
   type ValueColumn,
 } from "./cells";
+import { allowsNegativeInStep } from "@/domain/units";
 
 export interface FillRequest {
   column: ValueColumn;
   /** The selected rows, from the top. The first is the source. */
   nodeIds: readonly string[];
-  /** 0 for Fill down. */
-  increment: number;
+  /** Null for Fill down. */
+  increment: number | null;
   overwrite: boolean;
 }
 
@@ -37,8 +37,12 @@ export interface FillPreview {
 function selectFillPreview(state: AppState, request: FillRequest): FillPreview {
   const { column, nodeIds, increment, overwrite } = request;
   const cells = nodeIds.map((nodeId) => selectCell(state, column, nodeId));
-  const allowsNegative = isNegativeAllowed(column.step);
-  return { cells, plan: computeFillSeries(cells, increment, { overwrite, allowsNegative }) };
+  const options = { overwrite, allowsNegative: allowsNegativeInStep(column.step) };
+  const plan =
+    increment === null
+      ? computeFillDown(cells, options)
+      : computeFillSeries(cells, increment, options);
+  return { cells, plan };
 }
 
 export function createFillPreviewSelector(request: FillRequest): (state: AppState) => FillPreview {

@@ -1,7 +1,7 @@
 import { Controller, useWatch, type Control } from "react-hook-form";
 
 import { LabeledTextField, SelectField } from "@/components";
-import { allowsNegativeDesign } from "@/domain/units";
+import { allowsNegativeInStep } from "@/domain/units";
 
 import { type NodeFormResult, type NodeFormValues, type TemplateChoice } from "./nodeFormSchema";
 
@@ -46,7 +46,7 @@ export function TemplateFields({ control, templates }: TemplateFieldsProps) {
               label={`${step.label}, design`}
               suffix={step.unit}
               // A decimal pad has no minus key.
-              keyboardType={allowsNegativeDesign(step) ? "numbers-and-punctuation" : "decimal-pad"}
+              keyboardType={allowsNegativeInStep(step) ? "numbers-and-punctuation" : "decimal-pad"}
               value={field.value ?? ""}
               error={fieldState.error?.message}
               onChangeText={field.onChange}

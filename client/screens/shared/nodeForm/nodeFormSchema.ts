@@ -6,7 +6,7 @@ import { parseNumberInput } from "@/domain/numbers";
 import { expandTagRange } from "@/domain/tagRange";
 import { createTextSchema } from "@/domain/textSchemas";
 import { canHaveTemplate } from "@/domain/tree";
-import { allowsNegativeDesign } from "@/domain/units";
+import { allowsNegativeInStep } from "@/domain/units";
 
 export interface TemplateChoice {
   id: string;
@@ -49,7 +49,7 @@ export function createNodeFormSchema({ sections, templates, locale }: NodeFormRu
     const designValues: Record<string, number | null> = {};
     for (const step of templates.find(({ id }) => id === templateId)?.designSteps ?? []) {
       const text = fields.designTexts[step.step_key] ?? "";
-      const parsed = parseNumberInput(text, { locale, allowsNegative: allowsNegativeDesign(step) });
+      const parsed = parseNumberInput(text, { locale, allowsNegative: allowsNegativeInStep(step) });
       if (parsed.isValid) designValues[step.step_key] = parsed.value;
       else addIssue(["designTexts", step.step_key], parsed.message);
     }
