@@ -7,6 +7,7 @@ import { AppText } from "./AppText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { FieldFrame, getInputBoxStyle, type FieldTextProps } from "./FieldFrame";
 import { useThemeTokens } from "./ThemeTokensProvider";
+import { countCodePoints } from "@/domain/text";
 
 /** The counter appears once the text reaches this fraction of characterLimit. */
 const COUNTER_THRESHOLD = 0.8;
@@ -22,7 +23,7 @@ export interface LabeledTextFieldProps
 
 function formatCounter(text: string, characterLimit: number | undefined): string | undefined {
   if (characterLimit === undefined) return undefined;
-  const characterCount = Array.from(text).length;
+  const characterCount = countCodePoints(text);
   if (characterCount < characterLimit * COUNTER_THRESHOLD) return undefined;
   return `${characterCount} / ${characterLimit}`;
 }

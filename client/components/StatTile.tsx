@@ -4,6 +4,7 @@ import { cornerRadii, spaceScale, type ColorName, type Tone } from "@/constants"
 
 import { AppText } from "./AppText";
 import { useThemeTokens } from "./ThemeTokensProvider";
+import { formatInteger } from "@/domain/countFormat";
 
 interface StatTileProps {
   value: number | string;
@@ -15,15 +16,16 @@ interface StatTileProps {
 
 export function StatTile({ value, label, tone = "neutral", valueColor = tone }: StatTileProps) {
   const { colors } = useThemeTokens();
+  const text = typeof value === "number" ? formatInteger(value) : value;
   return (
     <View
       accessible
       role="group"
-      accessibilityLabel={`${value} ${label}`}
+      accessibilityLabel={`${text} ${label}`}
       style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <AppText variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
+        {text}
       </AppText>
       <AppText variant="caption" color={tone} numberOfLines={1}>
         {label}

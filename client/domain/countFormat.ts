@@ -1,6 +1,11 @@
-/** "1 change", "1,200 changes". The app's text is English, so counts use English grouping. */
+/** "1,200". The app's text is English, so counts use English grouping. */
+export function formatInteger(count: number): string {
+  return count.toLocaleString("en-US");
+}
+
+/** "1 change", "1,200 changes". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Decimal units, as in the storage settings of iOS and Android. */

@@ -1,4 +1,5 @@
 import { MAX_NODES_PER_PROJECT } from "./limits";
+import { formatInteger } from "./countFormat";
 
 export type TagRange = { isValid: true; tags: string[] } | { isValid: false; message: string };
 
@@ -30,7 +31,7 @@ export function expandTagRange(firstTag: string, lastTag: string): TagRange {
   if (tagCount > MAX_NODES_PER_PROJECT || !Number.isSafeInteger(lastNumber)) {
     return {
       isValid: false,
-      message: `A range can have up to ${MAX_NODES_PER_PROJECT.toLocaleString("en-US")} tags.`,
+      message: `A range can have up to ${formatInteger(MAX_NODES_PER_PROJECT)} tags.`,
     };
   }
 

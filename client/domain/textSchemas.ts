@@ -2,6 +2,11 @@ import { z } from "zod";
 
 import { MAX_NAME_LENGTH } from "./limits";
 import { exceedsLength, sanitiseText } from "./text";
+import { formatCount } from "./countFormat";
+
+export function describeLengthLimit(maxLength: number): string {
+  return `Use at most ${formatCount(maxLength, "character")}.`;
+}
 
 /** Trimmed text that may be empty, with its length counted as the server counts it. */
 export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
@@ -9,8 +14,5 @@ export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
     .string()
     .overwrite(sanitiseText)
     .trim()
-    .refine(
-      (text) => !exceedsLength(text, maxLength),
-      `Use at most ${maxLength.toLocaleString("en-US")} characters.`,
-    );
+    .refine((text) => !exceedsLength(text, maxLength), describeLengthLimit(maxLength));
 }

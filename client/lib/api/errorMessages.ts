@@ -1,6 +1,7 @@
 import { MAX_NODES_PER_PROJECT, MAX_PHOTOS_PER_RESPONSE, MAX_TREE_DEPTH } from "@/domain/limits";
 
 import { type Failure, toFailure } from "./apiError";
+import { formatInteger } from "@/domain/countFormat";
 
 export const PHOTO_LIMIT_MESSAGE = `A step can have up to ${MAX_PHOTOS_PER_RESPONSE} photos.`;
 
@@ -37,7 +38,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_node: "Check the name, tag and design values.",
   invalid_parent: "The item no longer fits at this position in the tree.",
   kind_not_allowed: "Systems hold systems and equipment. Equipment holds equipment and points.",
-  node_limit_exceeded: `A project can have up to ${MAX_NODES_PER_PROJECT.toLocaleString("en-US")} systems, equipment and points.`,
+  node_limit_exceeded: `A project can have up to ${formatInteger(MAX_NODES_PER_PROJECT)} systems, equipment and points.`,
   node_not_found: "This item has been deleted.",
   parent_not_found: "The parent item has been deleted.",
   too_deep: `The tree can have up to ${MAX_TREE_DEPTH} levels.`,

@@ -8,9 +8,7 @@ import {
   useConfirmation,
   useToast,
 } from "@/components";
-import { formatCount } from "@/domain/countFormat";
-import { formatNumber } from "@/domain/numberFormat";
-import { useNumberLocale } from "@/hooks/useNumberLocale";
+import { formatCount, formatInteger } from "@/domain/countFormat";
 import {
   useCompleteProjectMutation,
   useReopenProjectMutation,
@@ -127,7 +125,6 @@ export function ReviewActions({
 }
 
 function FieldProgress({ counts }: { counts: ReviewCounts }) {
-  const locale = useNumberLocale();
   const completeCount = counts.item_count - counts.incomplete_item_count;
   const total = formatCount(counts.item_count, "item");
   return (
@@ -139,7 +136,7 @@ function FieldProgress({ counts }: { counts: ReviewCounts }) {
       />
       <View style={styles.progressText}>
         <AppText variant="secondaryStrong">
-          {`${formatNumber(completeCount, locale)} of ${total} complete`}
+          {`${formatInteger(completeCount)} of ${total} complete`}
         </AppText>
         <AppText variant="caption" weight="regular" color="textMuted">
           You can mark it complete once it is submitted.

@@ -4,8 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { FilterPill, FilterPillRow, InlineNotice, StatTile, SurfaceCard } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
-import { formatNumber } from "@/domain/numberFormat";
-import { useNumberLocale } from "@/hooks/useNumberLocale";
 import type { ReviewFilter, ReviewPage } from "@/store/review/reviewApi";
 
 import { listFilterPills } from "./reviewFilters";
@@ -20,7 +18,7 @@ interface ReviewOverviewProps {
 
 export function ReviewOverview(props: ReviewOverviewProps) {
   const { page, filter: selectedFilter, onFilterChange, connectionNotice } = props;
-  const locale = useNumberLocale();
+
   const { counts, project } = page;
   const hasLateAnswers = project.status === "submitted" && counts.late_count > 0;
 
@@ -29,17 +27,13 @@ export function ReviewOverview(props: ReviewOverviewProps) {
       <View style={styles.cards}>
         {connectionNotice}
         <SurfaceCard style={styles.tiles}>
+          <StatTile value={counts.passed_count} label="Passed" tone="success" />
           <StatTile
-            value={formatNumber(counts.passed_count, locale)}
-            label="Passed"
-            tone="success"
-          />
-          <StatTile
-            value={formatNumber(counts.flagged_count, locale)}
+            value={counts.flagged_count}
             label="Flagged"
             tone={counts.flagged_count > 0 ? "danger" : "neutral"}
           />
-          <StatTile value={formatNumber(counts.na_count, locale)} label="N/A" />
+          <StatTile value={counts.na_count} label="N/A" />
         </SurfaceCard>
         {project.return_comment !== "" && (
           <InlineNotice icon="corner-up-left" title="Returned" message={project.return_comment} />

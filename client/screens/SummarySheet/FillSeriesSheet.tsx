@@ -19,10 +19,11 @@ import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { getFillWrites, type FillPreview, type FillRequest } from "@/store/summarySheet/fillThunks";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
-import { describeFill, formatCellCount } from "./describeFill";
+import { describeFill } from "./describeFill";
 import { describeColumn } from "./gridLayout";
 import { BLANK_TEXT } from "./GridParts";
 import { useFillPreview } from "./useFill";
+import { formatCount, formatInteger } from "@/domain/countFormat";
 
 const DIRECTIONS = [
   { value: 1, label: "Increase" },
@@ -64,7 +65,7 @@ export function FillSeriesSheet(props: FillSeriesSheetProps) {
       footer={
         <AppButton
           icon="trending-up"
-          label={writeCount > 0 ? `Fill ${formatCellCount(writeCount, locale)}` : "Fill cells"}
+          label={writeCount > 0 ? `Fill ${formatCount(writeCount, "cell")}` : "Fill cells"}
           disabled={writeCount === 0}
           onPress={() => onFill(request)}
           style={styles.fill}
@@ -130,7 +131,7 @@ function SeriesPreview({ preview, rows, hasIncrement }: SeriesPreviewProps) {
           <View key={offset}>
             {hiddenCount > 0 && offset === rows.length - 1 && (
               <AppText variant="caption" weight="regular" color="textMuted" style={styles.gap}>
-                {formatNumber(hiddenCount, locale)} more
+                {formatInteger(hiddenCount)} more
               </AppText>
             )}
             <View accessible style={styles.previewRow}>

@@ -19,6 +19,7 @@ import {
   getCellStyle,
   GroupDivider,
 } from "./GridParts";
+import { formatInteger } from "@/domain/countFormat";
 
 /** The height of the Sum and Average rows together, in grid rows. */
 const HEIGHT_IN_ROWS = 1.7;
@@ -83,7 +84,7 @@ function ColumnTotalsCell({ column, totals }: { column: GridColumn; totals: Step
 
   const sumText = formatTotal(sum);
   const averageText = formatTotal(average);
-  const coverage = `${formatNumber(valueCount, locale)} of ${formatNumber(totals.rowCount, locale)}`;
+  const coverage = `${formatInteger(valueCount)} of ${formatInteger(totals.rowCount)}`;
   const summary = `sum ${sumText ?? "blank"}, average ${averageText ?? "blank"}, ${coverage} rows`;
   return (
     <View

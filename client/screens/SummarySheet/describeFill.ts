@@ -4,16 +4,11 @@ import { formatNumber } from "@/domain/numberFormat";
 import { NUMBER_VIOLATION_MESSAGES } from "@/domain/numbers";
 import type { FillPreview } from "@/store/summarySheet/fillThunks";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
+import { formatCount } from "@/domain/countFormat";
 
 export interface FillDescription {
   title: string;
   detail: string;
-}
-
-export function formatCellCount(count: number, locale: NumberLocale, adjective = ""): string {
-  return [formatNumber(count, locale), adjective, count === 1 ? "cell" : "cells"]
-    .filter(Boolean)
-    .join(" ");
 }
 
 function describeSkippedCells(
@@ -25,7 +20,7 @@ function describeSkippedCells(
   const [offset] = skippedOffsets;
   if (offset === undefined) return null;
   if (skippedOffsets.length > 1) {
-    return `${formatCellCount(skippedOffsets.length, locale)} keep their values`;
+    return `${formatCount(skippedOffsets.length, "cell")} keep their values`;
   }
   const label = rows[offset]?.label;
   const cell = cells[offset];
@@ -63,9 +58,8 @@ export function describeFill(
     const cell = cells[offset];
     return cell && !isCellEmpty(cell);
   }).length;
-  const target = formatCellCount(plan.writes.length, locale, replacedCount === 0 ? "empty" : "");
-  const replaced =
-    replacedCount > 0 ? `Overwrites ${formatCellCount(replacedCount, locale)}` : null;
+  const target = formatCount(plan.writes.length, replacedCount === 0 ? "empty cell" : "cell");
+  const replaced = replacedCount > 0 ? `Overwrites ${formatCount(replacedCount, "cell")}` : null;
   return {
     title: `Copy ${formatNumber(firstWrite.value, locale)} to ${target}`,
     detail:

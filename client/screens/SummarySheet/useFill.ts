@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { useToast } from "@/components";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
-import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { describeError } from "@/lib/api/errorMessages";
 import {
   createFillPreviewSelector,
@@ -13,7 +12,7 @@ import {
   type FillRequest,
 } from "@/store/summarySheet/fillThunks";
 
-import { formatCellCount } from "./describeFill";
+import { formatCount } from "@/domain/countFormat";
 
 export interface FillActions {
   isBusy: boolean;
@@ -32,7 +31,7 @@ export function useFillPreview(request: FillRequest | null): FillPreview | null 
 export function useFillActions(templateId: string): FillActions {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const locale = useNumberLocale();
+
   const [isBusy, setIsBusy] = useState(false);
   const [lastFill, setLastFill] = useState<{ templateId: string; record: FillRecord } | null>(null);
 
@@ -54,13 +53,13 @@ export function useFillActions(templateId: string): FillActions {
       runAction(async () => {
         const record = await dispatch(fillCells(request));
         setLastFill({ templateId, record });
-        return `Filled ${formatCellCount(record.cells.length, locale)}`;
+        return `Filled ${formatCount(record.cells.length, "cell")}`;
       }),
     undoLastFill: () =>
       runAction(async () => {
         const restoredCount = lastFill ? await dispatch(undoFill(lastFill.record)) : 0;
         setLastFill(null);
-        return `Restored ${formatCellCount(restoredCount, locale)}`;
+        return `Restored ${formatCount(restoredCount, "cell")}`;
       }),
   };
 }

@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { SyncProgress } from "@/lib/sync";
 import { selectSyncState } from "@/store/sync/syncSlice";
 import { syncNow } from "@/store/sync/syncThunks";
+import { formatInteger } from "@/domain/countFormat";
 
 const PHASE_LABELS: Record<SyncProgress["phase"], string> = {
   push: "Sending changes",
@@ -21,7 +22,7 @@ function SyncProgressLine({ progress }: { progress: SyncProgress }) {
       <View style={styles.progressLabels}>
         <AppText variant="secondaryStrong">{PHASE_LABELS[phase]}</AppText>
         <AppText variant="secondary" color="textMuted">
-          {completedCount.toLocaleString("en-US")} of {totalCount.toLocaleString("en-US")}
+          {formatInteger(completedCount)} of {formatInteger(totalCount)}
         </AppText>
       </View>
       <ProgressBar

@@ -3,10 +3,11 @@ import type { NumberLocale, Step } from "@/domain/entities";
 import { STEP_INPUT_LABELS } from "@/domain/labels";
 import { formatQuantity } from "@/domain/numberFormat";
 import { describeTolerance } from "@/domain/tolerance";
+import { formatCount } from "@/domain/countFormat";
 
 /** Such as "CFM · per equipment · ±10%", "3 choices" or "Checkbox". */
 export function describeStep(step: Step, steps: readonly Step[], locale: NumberLocale): string {
-  if (step.input === "choice") return `${step.choices.length} choices`;
+  if (step.input === "choice") return formatCount(step.choices.length, "choice");
   const parts = [
     step.design_fixed === null ? step.unit : formatQuantity(step.design_fixed, step.unit, locale),
     step.design_source === "per_equipment" && "per equipment",
