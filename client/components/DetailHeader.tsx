@@ -9,6 +9,7 @@ import { FocusedStatusBar } from "./FocusedStatusBar";
 import { IconButton } from "./IconButton";
 import { ProgressBar } from "./ProgressBar";
 import { useThemeTokens } from "./ThemeTokensProvider";
+import { DividerLine } from "./DividerLine";
 
 interface DetailHeaderProps {
   title: string;
@@ -64,7 +65,7 @@ export function DetailHeader({
         {children ? <View style={styles.accessory}>{children}</View> : null}
       </View>
       {progress === undefined ? (
-        <View style={[styles.divider, { backgroundColor: colors.divider }]} />
+        <DividerLine />
       ) : (
         <ProgressBar progress={progress} accessibilityLabel="Progress" isFlush />
       )}
@@ -88,5 +89,4 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
   },
   accessory: { ...contentColumn, paddingBottom: spaceScale.sm, gap: spaceScale.xs },
-  divider: { height: 1 },
 });

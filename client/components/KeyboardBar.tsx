@@ -6,13 +6,13 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { controlSizes, cornerRadii, spaceScale } from "@/constants";
+import { controlSizes, spaceScale } from "@/constants";
 
 import { AppButton } from "./AppButton";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { RowPressable } from "./RowPressable";
 import { useThemeTokens } from "./ThemeTokensProvider";
+import { SignKey } from "./SignKey";
 
 interface KeyboardBarProps {
   /** Names the focused input. */
@@ -23,7 +23,7 @@ interface KeyboardBarProps {
   hasPrevious?: boolean;
   hasNext?: boolean;
 
-  /** Shows the ± key, since numeric keypads may lack a minus key. */
+  /** Shows the ± key. */
   onToggleSign?(): void;
 }
 
@@ -85,17 +85,7 @@ export function KeyboardBar({
         >
           {label}
         </AppText>
-        {onToggleSign && (
-          <RowPressable
-            accessibilityLabel="Change sign"
-            onPress={onToggleSign}
-            style={styles.signKey}
-          >
-            <AppText variant="figure" color="info">
-              ±
-            </AppText>
-          </RowPressable>
-        )}
+        {onToggleSign && <SignKey onPress={onToggleSign} />}
         <AppButton
           variant="link"
           label="Done"
@@ -111,12 +101,5 @@ const styles = StyleSheet.create({
   container: { position: "absolute", left: 0, right: 0, bottom: 0 },
   bar: { flexDirection: "row", alignItems: "center", gap: spaceScale.xs, borderTopWidth: 1 },
   label: { flex: 1 },
-  signKey: {
-    width: controlSizes.touchTarget,
-    height: controlSizes.keyboardBar,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: cornerRadii.tile,
-  },
   doneButton: { minHeight: controlSizes.keyboardBar },
 });

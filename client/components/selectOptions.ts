@@ -1,3 +1,5 @@
+import { WORK_TYPE_LABELS } from "@/domain/labels";
+
 export interface SelectOption<Value> {
   value: Value;
   label: string;
@@ -17,3 +19,5 @@ export function createSelectOptions<Value extends string>(
 ): SelectOption<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
+
+export const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);

@@ -12,11 +12,9 @@ import {
   LoadingSkeleton,
   RetryMessage,
   ScreenLayout,
-  SearchField,
   SectionHeading,
   useToast,
 } from "@/components";
-import { spaceScale } from "@/constants";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
@@ -32,6 +30,7 @@ import { AssigneeCard } from "./AssigneeCard";
 import { describeAssignment } from "./describeAssignment";
 import { useAssigneeSelection } from "./useAssigneeSelection";
 import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
+import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
 
 /** Technicians come first. A deactivated member is listed only to be removed. */
 function listCandidates(members: TeamMember[], assignedIds: string[]): TeamMember[] {
@@ -100,14 +99,7 @@ export function AssignScreen({ navigation, route }: AppScreenProps<"Assign">) {
             />
           }
         >
-          {candidates && (
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder="Search name or e-mail"
-              style={styles.search}
-            />
-          )}
+          {candidates && <MemberSearchField value={searchText} onChangeText={setSearchText} />}
         </DetailHeader>
       }
       footer={
@@ -177,6 +169,5 @@ export function AssignScreen({ navigation, route }: AppScreenProps<"Assign">) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spaceScale.lg },
   saveButton: { flex: 1 },
 });

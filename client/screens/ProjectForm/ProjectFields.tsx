@@ -1,13 +1,11 @@
-import { Controller, type Control } from "react-hook-form";
+import type { Control } from "react-hook-form";
 
-import { createSelectOptions, SelectField, SurfaceCard } from "@/components";
-import { WORK_TYPE_LABELS } from "@/domain/labels";
+import { SurfaceCard, WORK_TYPE_OPTIONS } from "@/components";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
 
 import { FormTextField } from "../shared/FormTextField";
 import type { ProjectFormValues } from "./projectFormSchema";
-
-const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
+import { FormSelectField } from "@/screens/shared/FormSelectField";
 
 interface ProjectFieldsProps {
   control: Control<ProjectFormValues>;
@@ -38,17 +36,11 @@ export function ProjectFields({ control, onNameSubmitted }: ProjectFieldsProps) 
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <Controller
+      <FormSelectField
         control={control}
         name="work_type"
-        render={({ field }) => (
-          <SelectField
-            label="Work type"
-            options={WORK_TYPE_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Work type"
+        options={WORK_TYPE_OPTIONS}
       />
     </SurfaceCard>
   );

@@ -1,14 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { EmptyListMessage, LoadingSkeleton, RetryMessage } from "@/components";
+import { EmptyListMessage } from "@/components";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
-import { describeError } from "@/lib/api/errorMessages";
-import { selectIsOnline } from "@/store/device";
-import { selectLastSyncedAt } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 import { selectSyncState } from "@/store/sync/syncSlice";
 import { loadAttachableTemplates } from "@/store/templates/templateThunks";
+import { FirstSyncGate } from "@/screens/shared/FirstSyncGate";
 
 interface NoProjectsMessageProps {
   isFiltered: boolean;
@@ -22,9 +20,7 @@ export function NoProjectsMessage({
   onRefresh,
 }: NoProjectsMessageProps) {
   const isAuthor = useAppSelector(selectIsAuthor);
-  const isOnline = useAppSelector(selectIsOnline);
-  const hasSynced = useAppSelector(selectLastSyncedAt) !== null;
-  const { isSyncing, failure } = useAppSelector(selectSyncState);
+  const { isSyncing } = useAppSelector(selectSyncState);
 
   if (isFiltered) {
     return (
@@ -36,33 +32,25 @@ export function NoProjectsMessage({
       />
     );
   }
-  if (!hasSynced && isSyncing) {
-    return <LoadingSkeleton accessibilityLabel="Loading projects" isInline />;
-  }
-  if (!hasSynced && (failure || !isOnline)) {
-    return (
-      <RetryMessage
-        title="Your projects didn’t load"
-        message={failure ? describeError(failure) : "Connect once to get your projects."}
-        isOffline={!isOnline}
-        onRetry={onRefresh}
-      />
-    );
-  }
-  if (isAuthor) return <FirstProjectMessage />;
   return (
-    <EmptyListMessage
-      icon="briefcase"
-      title="No projects assigned yet."
-      message="When you are assigned to a project, it appears here after a sync."
-      action={{
-        label: "Check again",
-        icon: "refresh-cw",
-        variant: "tinted",
-        isLoading: isSyncing,
-        onPress: onRefresh,
-      }}
-    />
+    <FirstSyncGate listName="projects" onRetry={onRefresh}>
+      {isAuthor ? (
+        <FirstProjectMessage />
+      ) : (
+        <EmptyListMessage
+          icon="briefcase"
+          title="No projects assigned yet."
+          message="When you are assigned to a project, it appears here after a sync."
+          action={{
+            label: "Check again",
+            icon: "refresh-cw",
+            variant: "tinted",
+            isLoading: isSyncing,
+            onPress: onRefresh,
+          }}
+        />
+      )}
+    </FirstSyncGate>
   );
 }
 

@@ -10,12 +10,14 @@ import {
   FilterPill,
   FilterPillRow,
   GradientHeader,
+  NoticeStack,
   ScreenLayout,
   SearchField,
   SelectPill,
+  WORK_TYPE_OPTIONS,
 } from "@/components";
 import { spaceScale } from "@/constants";
-import { PROJECT_STATUS_LABELS, WORK_TYPE_LABELS } from "@/domain/labels";
+import { PROJECT_STATUS_LABELS } from "@/domain/labels";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
@@ -31,7 +33,6 @@ import { EMPTY_PROJECT_FILTERS, filterProjects } from "./filterProjects";
 import { NoProjectsMessage } from "./NoProjectsMessage";
 import { ProjectListItem } from "./ProjectListItem";
 
-const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 const STATUS_OPTIONS = createSelectOptions(PROJECT_STATUS_LABELS);
 
 export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
@@ -108,12 +109,11 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, !hasProjects && styles.listWithoutFilters]}
         ListHeaderComponent={
-          <View style={styles.notices}>
+          <NoticeStack>
             <SessionExpiredNotice />
             <LowStorageNotice />
             <SyncNoticeList />
-            <View />
-          </View>
+          </NoticeStack>
         }
         ListEmptyComponent={
           <NoProjectsMessage
@@ -131,7 +131,5 @@ const styles = StyleSheet.create({
   filters: { paddingTop: spaceScale.sm, paddingBottom: spaceScale.xs },
   list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
   listWithoutFilters: { flexGrow: 1, paddingTop: spaceScale.lg },
-  // The empty last child turns the gap into a bottom margin only when a notice is shown.
-  notices: { gap: spaceScale.md },
   newButton: { flex: 1 },
 });

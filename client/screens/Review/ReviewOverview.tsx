@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FilterPill, FilterPillRow, InlineNotice, StatTile, SurfaceCard } from "@/components";
+import { FilterPill, FilterPillRow, InlineNotice, StatTile, StatTileCard } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
 import type { ReviewFilter, ReviewPage } from "@/store/review/reviewApi";
@@ -26,7 +26,7 @@ export function ReviewOverview(props: ReviewOverviewProps) {
     <View style={styles.overview}>
       <View style={styles.cards}>
         {connectionNotice}
-        <SurfaceCard style={styles.tiles}>
+        <StatTileCard>
           <StatTile value={counts.passed_count} label="Passed" tone="success" />
           <StatTile
             value={counts.flagged_count}
@@ -34,7 +34,7 @@ export function ReviewOverview(props: ReviewOverviewProps) {
             tone={counts.flagged_count > 0 ? "danger" : "neutral"}
           />
           <StatTile value={counts.na_count} label="N/A" />
-        </SurfaceCard>
+        </StatTileCard>
         {project.return_comment !== "" && (
           <InlineNotice icon="corner-up-left" title="Returned" message={project.return_comment} />
         )}
@@ -108,6 +108,5 @@ export function ReviewOverview(props: ReviewOverviewProps) {
 const styles = StyleSheet.create({
   overview: { gap: spaceScale.sm, marginBottom: -spaceScale.xs },
   cards: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.md, gap: spaceScale.md },
-  tiles: { flexDirection: "row", padding: spaceScale.md, gap: spaceScale.sm },
   listNotice: { marginHorizontal: spaceScale.lg, marginBottom: spaceScale.xs },
 });

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FilterPill, FilterPillRow, InlineNotice, StatTile, SurfaceCard } from "@/components";
+import { FilterPill, FilterPillRow, InlineNotice, StatTile, StatTileCard } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
 import type { SchedulePreview } from "@/store/scheduleImportApi";
@@ -34,11 +34,11 @@ export function PreviewList({ preview }: PreviewListProps) {
           message="Change the columns, or correct the file and choose it again. Nothing is imported until then."
         />
       ) : (
-        <SurfaceCard style={styles.counts}>
+        <StatTileCard>
           <StatTile value={counts.added_count} label="New" tone="success" />
           <StatTile value={counts.changed_count} label="Changed" tone="info" />
           <StatTile value={counts.unchanged_count} label="Unchanged" />
-        </SurfaceCard>
+        </StatTileCard>
       )}
       <View style={styles.pills}>
         <FilterPillRow>
@@ -73,6 +73,5 @@ export function PreviewList({ preview }: PreviewListProps) {
 const styles = StyleSheet.create({
   list: { padding: spaceScale.lg, paddingBottom: spaceScale.xs },
   header: { gap: spaceScale.sm, paddingBottom: spaceScale.sm },
-  counts: { flexDirection: "row", gap: spaceScale.sm, padding: spaceScale.md },
   pills: { marginHorizontal: -spaceScale.lg },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -13,9 +13,8 @@ import {
   RetryMessage,
   ScreenLayout,
   StatTile,
-  SurfaceCard,
+  StatTileCard,
 } from "@/components";
-import { spaceScale } from "@/constants";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { describeError } from "@/lib/api/errorMessages";
@@ -124,21 +123,19 @@ function SubmitSummary({ project }: { project: DeviceProject }) {
         title="Ready to submit"
         message="Every required step is answered. Readings are locked once you submit."
       />
-      <SurfaceCard>
-        <View style={styles.tiles}>
-          <StatTile label="Items done" value={project.complete_count} tone="success" />
-          <StatTile
-            label="Flagged"
-            value={project.flagged_count}
-            tone={project.flagged_count > 0 ? "danger" : "neutral"}
-          />
-          <StatTile
-            label="Deficiencies"
-            value={project.open_deficiency_count}
-            tone={project.open_deficiency_count > 0 ? "warning" : "neutral"}
-          />
-        </View>
-      </SurfaceCard>
+      <StatTileCard>
+        <StatTile label="Items done" value={project.complete_count} tone="success" />
+        <StatTile
+          label="Flagged"
+          value={project.flagged_count}
+          tone={project.flagged_count > 0 ? "danger" : "neutral"}
+        />
+        <StatTile
+          label="Deficiencies"
+          value={project.open_deficiency_count}
+          tone={project.open_deficiency_count > 0 ? "warning" : "neutral"}
+        />
+      </StatTileCard>
       {project.conflict_count + project.failed_count > 0 && (
         <InlineNotice
           tone="warning"
@@ -158,5 +155,4 @@ function SubmitSummary({ project }: { project: DeviceProject }) {
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  tiles: { flexDirection: "row", gap: spaceScale.sm },
 });

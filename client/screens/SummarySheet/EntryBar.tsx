@@ -9,7 +9,7 @@ import {
   FieldError,
   getInputBoxStyle,
   IconButton,
-  RowPressable,
+  SignKey,
   useThemeTokens,
 } from "@/components";
 import { contentColumn, controlSizes, cornerRadii, fontFamilies, spaceScale } from "@/constants";
@@ -128,7 +128,9 @@ export function EntryBar(props: EntryBarProps) {
               {column.step.unit}
             </AppText>
           </View>
-          {allowsNegativeInStep(column.step) && <SignKey onPress={handleToggleSign} />}
+          {allowsNegativeInStep(column.step) && (
+            <SignKey onPress={handleToggleSign} style={{ backgroundColor: colors.infoTint }} />
+          )}
           <IconButton
             icon="chevron-up"
             accessibilityLabel="Previous row"
@@ -154,21 +156,6 @@ export function EntryBar(props: EntryBarProps) {
   );
 }
 
-function SignKey({ onPress }: { onPress(): void }) {
-  const { colors } = useThemeTokens();
-  return (
-    <RowPressable
-      accessibilityLabel="Change sign"
-      onPress={onPress}
-      style={[styles.key, { backgroundColor: colors.infoTint }]}
-    >
-      <AppText variant="figure" color="info">
-        ±
-      </AppText>
-    </RowPressable>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, paddingTop: spaceScale.xxs, gap: spaceScale.xs },
   singleLine: { flexDirection: "row", gap: spaceScale.lg, paddingTop: spaceScale.xs },
@@ -177,11 +164,5 @@ const styles = StyleSheet.create({
   inputBox: { flex: 1, minHeight: controlSizes.touchTarget },
   input: { fontFamily: fontFamilies.extrabold, fontSize: 22 },
   unit: { maxWidth: "45%" },
-  key: {
-    width: controlSizes.touchTarget,
-    height: controlSizes.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: cornerRadii.input,
-  },
+  key: { borderRadius: cornerRadii.input },
 });

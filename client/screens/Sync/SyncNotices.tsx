@@ -1,7 +1,4 @@
-import { StyleSheet, View } from "react-native";
-
-import { ConnectivityNotice, InlineNotice } from "@/components";
-import { spaceScale } from "@/constants";
+import { ConnectivityNotice, InlineNotice, NoticeStack } from "@/components";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
 import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
@@ -21,7 +18,7 @@ export function SyncNotices() {
     failure?.kind === "unauthorized" || (failure?.kind === "offline" && !isOnline);
 
   return (
-    <View style={styles.notices}>
+    <NoticeStack>
       <SessionExpiredNotice />
       <ConnectivityNotice
         isOnline={isOnline}
@@ -36,10 +33,6 @@ export function SyncNotices() {
       )}
       <LowStorageNotice />
       <SyncNoticeList omittedKind="submit_refused" />
-      <View />
-    </View>
+    </NoticeStack>
   );
 }
-
-// The empty last child turns the gap into a bottom margin only when a notice is shown.
-const styles = StyleSheet.create({ notices: { gap: spaceScale.md } });

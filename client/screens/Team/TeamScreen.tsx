@@ -10,9 +10,7 @@ import {
   LoadingSkeleton,
   RetryMessage,
   ScreenLayout,
-  SearchField,
 } from "@/components";
-import { spaceScale } from "@/constants";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
@@ -25,6 +23,7 @@ import { InviteSheet } from "../shared/team/InviteSheet";
 import { MemberCard } from "./MemberCard";
 import { MemberSheet } from "./MemberSheet";
 import { TeamCounts } from "./TeamCounts";
+import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
 
 export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
   const account = useAccount();
@@ -96,14 +95,7 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
           subtitle={account.org_name}
           onLeadingPress={() => navigation.goBack()}
         >
-          {data && (
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder="Search name or e-mail"
-              style={styles.search}
-            />
-          )}
+          {data && <MemberSearchField value={searchText} onChangeText={setSearchText} />}
         </DetailHeader>
       }
       footer={
@@ -133,6 +125,5 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spaceScale.lg },
   inviteButton: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { Controller, useFormState, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { AppIcon, AppText, createSelectOptions, RowPressable, SwitchRow } from "@/components";
+import { AppIcon, AppText, createSelectOptions, RowPressable } from "@/components";
 import { controlSizes, spaceScale } from "@/constants";
 import { isNumericStep } from "@/domain/calculations";
 import type { Step } from "@/domain/entities";
@@ -10,6 +10,7 @@ import { TOLERANCE_KIND_LABELS } from "@/domain/labels";
 
 import { FormSelectField } from "../shared/FormSelectField";
 import type { StepFormControl } from "./stepForm";
+import { FormSwitchRow } from "@/screens/shared/FormSwitchRow";
 
 const TOLERANCE_KIND_OPTIONS = createSelectOptions(TOLERANCE_KIND_LABELS);
 
@@ -55,18 +56,11 @@ export function MoreStepOptions({ control, otherSteps }: MoreStepOptionsProps) {
         />
       )}
       {isExpanded && input === "number" && (
-        <Controller
+        <FormSwitchRow
           control={control}
           name="records_initial"
-          render={({ field }) => (
-            <SwitchRow
-              isInline
-              label="Record an initial reading"
-              description="The as-found value, beside the final one."
-              value={field.value}
-              onValueChange={field.onChange}
-            />
-          )}
+          label="Record an initial reading"
+          description="The as-found value, beside the final one."
         />
       )}
       {isExpanded && (

@@ -1,15 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm, useFormState, useWatch } from "react-hook-form";
+import { useForm, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import {
-  AppButton,
-  BottomSheet,
-  FieldError,
-  InlineNotice,
-  SwitchRow,
-  useConfirmation,
-} from "@/components";
+import { AppButton, BottomSheet, FieldError, InlineNotice, useConfirmation } from "@/components";
 import { spaceScale } from "@/constants";
 import { isNumericStep } from "@/domain/calculations";
 import type { Step } from "@/domain/entities";
@@ -26,6 +19,7 @@ import { MoreStepOptions } from "./MoreStepOptions";
 import { createStepFormSchema, type StepFormControl } from "./stepForm";
 import { UnitField } from "./UnitField";
 import { createStepFormValues, type StepFormValues } from "./stepFormValues";
+import { FormSwitchRow } from "@/screens/shared/FormSwitchRow";
 
 interface StepSheetProps {
   /** One of steps, or a blank step to add. */
@@ -153,18 +147,11 @@ function StepFields({ control, stepKey, otherSteps, savedSteps }: StepFieldsProp
       {input === "calculated" && <CalculationFields control={control} otherSteps={otherSteps} />}
       {isNumeric && <DesignFields control={control} />}
       {input !== "calculated" && (
-        <Controller
+        <FormSwitchRow
           control={control}
           name="required"
-          render={({ field }) => (
-            <SwitchRow
-              isInline
-              label="Required"
-              description="Needs an answer or N/A before Submit."
-              value={field.value}
-              onValueChange={field.onChange}
-            />
-          )}
+          label="Required"
+          description="Needs an answer or N/A before Submit."
         />
       )}
       <MoreStepOptions control={control} otherSteps={otherSteps} />

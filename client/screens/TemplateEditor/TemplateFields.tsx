@@ -1,12 +1,9 @@
-import { createSelectOptions, SurfaceCard } from "@/components";
-import { WORK_TYPE_LABELS } from "@/domain/labels";
+import { SurfaceCard, WORK_TYPE_OPTIONS } from "@/components";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
 
 import { FormSelectField } from "../shared/FormSelectField";
 import { FormTextField } from "../shared/FormTextField";
 import type { TemplateFormControl } from "./useTemplateForm";
-
-const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 
 interface TemplateFieldsProps {
   control: TemplateFormControl;

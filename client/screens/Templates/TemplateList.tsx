@@ -1,9 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { ActionMenuSheet, InlineNotice, useConfirmation, type MenuAction } from "@/components";
+import {
+  ActionMenuSheet,
+  InlineNotice,
+  type MenuAction,
+  NoticeStack,
+  useConfirmation,
+} from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
 import type { CatalogueTemplate } from "@/lib/database";
@@ -78,7 +84,7 @@ export function TemplateList({
   }
 
   const notices = (
-    <View style={styles.notices}>
+    <NoticeStack>
       <SessionExpiredNotice />
       {newDraft && (
         <InlineNotice
@@ -89,8 +95,7 @@ export function TemplateList({
           action={{ label: "Continue", onPress: () => handleOpen() }}
         />
       )}
-      <View />
-    </View>
+    </NoticeStack>
   );
 
   return (
@@ -135,6 +140,4 @@ export function TemplateList({
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
   listWithoutFilters: { flexGrow: 1, paddingTop: spaceScale.lg },
-  // The empty last child turns the gap into a bottom margin only when a notice is shown.
-  notices: { gap: spaceScale.md },
 });

@@ -6,7 +6,6 @@ import {
   ActionBar,
   AppButton,
   ConnectivityNotice,
-  createSelectOptions,
   FilterPill,
   FilterPillRow,
   GradientHeader,
@@ -15,9 +14,9 @@ import {
   ScreenLayout,
   SearchField,
   SelectPill,
+  WORK_TYPE_OPTIONS,
 } from "@/components";
 import { spaceScale } from "@/constants";
-import { WORK_TYPE_LABELS } from "@/domain/labels";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useManualRefresh } from "@/hooks/useManualRefresh";
@@ -31,8 +30,6 @@ import { EMPTY_TEMPLATE_FILTERS } from "./filterTemplates";
 import { NoTemplatesMessage } from "./NoTemplatesMessage";
 import { TemplateList } from "./TemplateList";
 import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
-
-const WORK_TYPE_OPTIONS = createSelectOptions(WORK_TYPE_LABELS);
 
 export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
   const dispatch = useAppDispatch();

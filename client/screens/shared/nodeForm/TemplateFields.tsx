@@ -1,9 +1,10 @@
 import { Controller, useWatch, type Control } from "react-hook-form";
 
-import { LabeledTextField, SelectField } from "@/components";
+import { LabeledTextField } from "@/components";
 import { allowsNegativeInStep } from "@/domain/units";
 
 import { type NodeFormResult, type NodeFormValues, type TemplateChoice } from "./nodeFormSchema";
+import { FormSelectField } from "../FormSelectField";
 
 export type NodeFormControl = Control<NodeFormValues, unknown, NodeFormResult>;
 
@@ -22,18 +23,12 @@ export function TemplateFields({ control, templates }: TemplateFieldsProps) {
 
   return (
     <>
-      <Controller
+      <FormSelectField
         control={control}
         name="templateId"
-        render={({ field }) => (
-          <SelectField
-            label="Template"
-            options={options}
-            value={field.value}
-            onChange={field.onChange}
-            hint={templates.length === 0 ? "Add a template on the Templates tab first." : undefined}
-          />
-        )}
+        label="Template"
+        options={options}
+        hint={templates.length === 0 ? "Add a template on the Templates tab first." : undefined}
       />
       {designSteps.map((step) => (
         <Controller
