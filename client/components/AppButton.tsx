@@ -29,6 +29,8 @@ export interface AppButtonProps {
   size?: "regular" | "compact";
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Takes the free width of its row, such as an ActionBar or a sheet's footer. */
+  isStretched?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
   /** Defaults to label. */
@@ -43,6 +45,7 @@ export function AppButton({
   size = "regular",
   icon,
   trailingIcon,
+  isStretched = false,
   isLoading = false,
   disabled = false,
   accessibilityLabel = label,
@@ -61,6 +64,7 @@ export function AppButton({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isStretched && styles.stretched,
         fill ? { backgroundColor: colors[fill] } : styles.link,
         disabled && styles.disabled,
         style,
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadii.button,
   },
   compact: { minHeight: controlSizes.touchTarget, gap: 6, borderRadius: cornerRadii.input },
+  stretched: { flex: 1 },
   link: { minWidth: controlSizes.touchTarget, paddingHorizontal: 0 },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },

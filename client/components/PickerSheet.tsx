@@ -37,7 +37,7 @@ export function PickerSheet<Value>({
       isScrollable={false}
       title={title}
       onClose={onClose}
-      footer={<AppButton label="Done" onPress={handleDone} style={styles.doneButton} />}
+      footer={<AppButton label="Done" onPress={handleDone} isStretched />}
     >
       <View style={[styles.frame, { backgroundColor: colors.mutedFill }]}>
         <Picker
@@ -72,5 +72,4 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   picker: { ...inputTextStyle, minHeight: controlSizes.input, borderWidth: 0 },
-  doneButton: { flex: 1 },
 });

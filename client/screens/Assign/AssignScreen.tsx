@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -110,7 +109,7 @@ export function AssignScreen({ navigation, route }: AppScreenProps<"Assign">) {
               disabled={!hasChanges}
               isLoading={saving.isLoading}
               onPress={handleSave}
-              style={styles.saveButton}
+              isStretched
             />
           </ActionBar>
         )
@@ -167,7 +166,3 @@ export function AssignScreen({ navigation, route }: AppScreenProps<"Assign">) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -91,17 +90,12 @@ export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpda
         updates &&
         updates.length > 0 && (
           <ActionBar>
-            <AppButton
-              label="Not now"
-              variant="neutral"
-              onPress={navigation.goBack}
-              style={styles.button}
-            />
+            <AppButton label="Not now" variant="neutral" onPress={navigation.goBack} isStretched />
             <AppButton
               label="Update plan"
               isLoading={isUpdating}
               onPress={() => handleConfirm(updates)}
-              style={styles.button}
+              isStretched
             />
           </ActionBar>
         )
@@ -111,7 +105,3 @@ export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpda
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -98,7 +97,7 @@ export function ProjectFormScreen({ navigation, route }: AppScreenProps<"Project
               label={projectId ? "Save changes" : "Create project"}
               isLoading={isSubmitting}
               onPress={() => handleSave()}
-              style={styles.saveButton}
+              isStretched
             />
           </ActionBar>
           <KeyboardBar />
@@ -118,5 +117,3 @@ export function ProjectFormScreen({ navigation, route }: AppScreenProps<"Project
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });

@@ -1,5 +1,3 @@
-import { StyleSheet } from "react-native";
-
 import { AppButton, BottomSheet, InlineNotice, useToast } from "@/components";
 import { describeError } from "@/lib/api/errorMessages";
 import {
@@ -46,7 +44,7 @@ export function VersionUpdateSheet({
             label={`Update to version ${next.number}`}
             isLoading={isLoading}
             onPress={handleUpdate}
-            style={styles.updateButton}
+            isStretched
           />
         )
       }
@@ -57,5 +55,3 @@ export function VersionUpdateSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ updateButton: { flex: 1 } });

@@ -64,7 +64,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
       <AppButton
         label="New project"
         icon="plus"
-        style={styles.newButton}
+        isStretched
         onPress={() => navigation.navigate("ProjectForm", {})}
       />
     </ActionBar>
@@ -131,5 +131,4 @@ const styles = StyleSheet.create({
   filters: { paddingTop: spaceScale.sm, paddingBottom: spaceScale.xs },
   list: { paddingHorizontal: spaceScale.lg, paddingTop: spaceScale.xxs },
   listWithoutFilters: { flexGrow: 1, paddingTop: spaceScale.lg },
-  newButton: { flex: 1 },
 });

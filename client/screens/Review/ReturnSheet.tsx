@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { AppButton, BottomSheet, InlineNotice, useToast } from "@/components";
@@ -56,7 +55,7 @@ export function ReturnSheet({ projectId, onClose }: ReturnSheetProps) {
           icon="corner-up-left"
           isLoading={isSubmitting}
           onPress={() => handleReturn()}
-          style={styles.returnButton}
+          isStretched
         />
       }
     >
@@ -74,5 +73,3 @@ export function ReturnSheet({ projectId, onClose }: ReturnSheetProps) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ returnButton: { flex: 1 } });

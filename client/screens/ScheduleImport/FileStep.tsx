@@ -1,5 +1,3 @@
-import { StyleSheet } from "react-native";
-
 import {
   ActionBar,
   AppButton,
@@ -39,7 +37,7 @@ export function FileStep({ projectId, onPickFile }: FileStepProps) {
             icon="upload"
             disabled={!isOnline || isComplete}
             onPress={onPickFile}
-            style={styles.button}
+            isStretched
           />
         </ActionBar>
       }
@@ -82,5 +80,3 @@ export function FileStep({ projectId, onPickFile }: FileStepProps) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
 import {
   ActionBar,
@@ -122,7 +122,7 @@ export function ImportSteps({
             disabled={error !== undefined}
             isLoading={isFetching}
             onPress={() => handleChangeStep("Preview")}
-            style={styles.mainButton}
+            isStretched
           />
         </ActionBar>
         <KeyboardBar hasPrevious={false} hasNext={false} />
@@ -158,7 +158,7 @@ export function ImportSteps({
           variant="tinted"
           icon="upload"
           onPress={onPickFile}
-          style={styles.mainButton}
+          isStretched
         />
       ) : (
         <AppButton
@@ -168,7 +168,7 @@ export function ImportSteps({
           disabled={!isCurrent || changeCount === 0}
           isLoading={confirmation.isLoading}
           onPress={() => handleImport(preview)}
-          style={styles.mainButton}
+          isStretched
         />
       )}
     </ActionBar>
@@ -180,5 +180,3 @@ export function ImportSteps({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ mainButton: { flex: 1 } });

@@ -1,5 +1,4 @@
 import { Fragment, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -77,7 +76,7 @@ export function StarterTemplatesScreen({ navigation }: AppScreenProps<"StarterTe
         disabled={slugsToAdd.length === 0}
         isLoading={addition.isLoading}
         onPress={handleAdd}
-        style={styles.addButton}
+        isStretched
       />
     </ActionBar>
   );
@@ -134,5 +133,3 @@ export function StarterTemplatesScreen({ navigation }: AppScreenProps<"StarterTe
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ addButton: { flex: 1 } });

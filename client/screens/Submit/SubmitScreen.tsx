@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -101,7 +100,7 @@ function SubmitCheck({ project }: { project: DeviceProject }) {
             disabled={!isReady}
             isLoading={isSubmitting}
             onPress={handleSubmit}
-            style={styles.button}
+            isStretched
           />
         </ActionBar>
       }
@@ -152,7 +151,3 @@ function SubmitSummary({ project }: { project: DeviceProject }) {
     </FormScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -68,7 +68,7 @@ export function FillSeriesSheet(props: FillSeriesSheetProps) {
           label={writeCount > 0 ? `Fill ${formatCount(writeCount, "cell")}` : "Fill cells"}
           disabled={writeCount === 0}
           onPress={() => onFill(request)}
-          style={styles.fill}
+          isStretched
         />
       }
     >

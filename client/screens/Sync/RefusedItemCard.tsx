@@ -100,7 +100,7 @@ export function RefusedItemCard({ refused }: RefusedItemCardProps) {
             variant="dangerTinted"
             size="compact"
             onPress={handleDiscard}
-            style={styles.fill}
+            isStretched
           />
           <AppButton
             label="Retry"
@@ -109,7 +109,7 @@ export function RefusedItemCard({ refused }: RefusedItemCardProps) {
             size="compact"
             icon="rotate-cw"
             onPress={() => dispatchAndReport(retryFailedItems(item.project_id, [item.id]))}
-            style={styles.fill}
+            isStretched
           />
         </View>
       )}

@@ -47,7 +47,7 @@ export function SyncActionBar() {
         icon="refresh-cw"
         isLoading={isSyncing}
         onPress={() => dispatch(syncNow())}
-        style={styles.button}
+        isStretched
       />
     </ActionBar>
   );
@@ -56,5 +56,4 @@ export function SyncActionBar() {
 const styles = StyleSheet.create({
   progress: { gap: spaceScale.xs, paddingBottom: spaceScale.xs },
   progressLabels: { flexDirection: "row", justifyContent: "space-between", gap: spaceScale.md },
-  button: { flex: 1 },
 });

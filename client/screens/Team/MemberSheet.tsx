@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { AppButton, BottomSheet, InlineNotice, useConfirmation, useToast } from "@/components";
 import { memberSchema } from "@/domain/accountSchemas";
@@ -85,7 +84,7 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
           isLoading={isLoading && !isSubmitting}
           disabled={isSubmitting}
           onPress={handleDeactivate}
-          style={styles.button}
+          isStretched
         />
       )}
       <AppButton
@@ -93,7 +92,7 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
         isLoading={isSubmitting}
         disabled={!isDirty}
         onPress={() => handleSave()}
-        style={styles.button}
+        isStretched
       />
     </>
   ) : (
@@ -102,7 +101,7 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
       icon="user-check"
       isLoading={isLoading}
       onPress={handleReactivate}
-      style={styles.button}
+      isStretched
     />
   );
 
@@ -142,5 +141,3 @@ export function MemberSheet({ member, isCurrentUser, onClose }: MemberSheetProps
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   ActionBar,
@@ -105,7 +104,7 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
               label="Invite someone"
               icon="user-plus"
               onPress={() => setIsInviting(true)}
-              style={styles.inviteButton}
+              isStretched
             />
           </ActionBar>
         )
@@ -123,7 +122,3 @@ export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  inviteButton: { flex: 1 },
-});

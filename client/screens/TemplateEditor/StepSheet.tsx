@@ -82,7 +82,7 @@ export function StepSheet({ step, steps, savedSteps, onChangeSteps, onClose }: S
         <AppButton
           label={isNew ? "Add to template" : "Apply"}
           onPress={() => handleSubmit(onChangeSteps)()}
-          style={styles.submitButton}
+          isStretched
         />
       </View>
     </View>
@@ -162,5 +162,4 @@ function StepFields({ control, stepKey, otherSteps, savedSteps }: StepFieldsProp
 const styles = StyleSheet.create({
   footer: { flex: 1, gap: spaceScale.sm },
   buttons: { flexDirection: "row", gap: spaceScale.md },
-  submitButton: { flex: 1 },
 });

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import {
   AppButton,
@@ -56,7 +55,7 @@ export function UpdateProjectsSheet({
             disabled={selectedIds.size === 0}
             isLoading={isLoading}
             onPress={handleUpdate}
-            style={styles.updateButton}
+            isStretched
           />
         </>
       }
@@ -78,5 +77,3 @@ export function UpdateProjectsSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ updateButton: { flex: 1 } });

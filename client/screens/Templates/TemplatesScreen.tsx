@@ -77,7 +77,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
       <AppButton
         label="New template"
         icon="plus"
-        style={styles.newButton}
+        isStretched
         onPress={() => navigation.navigate("TemplateEditor", {})}
       />
     </ActionBar>
@@ -139,5 +139,4 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
 
 const styles = StyleSheet.create({
   filters: { paddingTop: spaceScale.sm, paddingBottom: spaceScale.xs },
-  newButton: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function CameraDeniedNotice({ onMarkNotApplicable }: CameraDeniedNoticePr
           size="compact"
           label="Open settings"
           onPress={openSettings}
-          style={styles.button}
+          isStretched
         />
         {onMarkNotApplicable && (
           <AppButton
@@ -35,7 +35,7 @@ export function CameraDeniedNotice({ onMarkNotApplicable }: CameraDeniedNoticePr
             size="compact"
             label="Mark N/A"
             onPress={onMarkNotApplicable}
-            style={styles.button}
+            isStretched
           />
         )}
       </View>
@@ -45,5 +45,4 @@ export function CameraDeniedNotice({ onMarkNotApplicable }: CameraDeniedNoticePr
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: spaceScale.sm },
-  button: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
 import { AppButton, BottomSheet, LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
@@ -75,7 +75,7 @@ export function ExplanationSheet({
           label={submitLabel}
           disabled={lengthError !== null}
           onPress={handleSubmit}
-          style={styles.button}
+          isStretched
         />
       }
     >
@@ -92,5 +92,3 @@ export function ExplanationSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 
 import { ActionBar, AppButton } from "@/components";
 import type { EquipmentNode } from "@/domain/entities";
@@ -40,18 +39,11 @@ export function ItemNavigationBar({ entryIndex }: { entryIndex: number }) {
           trailingIcon="chevron-right"
           label={`Next: ${getNodeTitle(nextItem)}`}
           onPress={() => handleOpenItem(nextItem)}
-          style={styles.mainButton}
+          isStretched
         />
       ) : (
-        <AppButton
-          icon="check"
-          label="Finish"
-          onPress={navigation.goBack}
-          style={styles.mainButton}
-        />
+        <AppButton icon="check" label="Finish" onPress={navigation.goBack} isStretched />
       )}
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ mainButton: { flex: 1 } });

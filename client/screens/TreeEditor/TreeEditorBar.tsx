@@ -1,5 +1,3 @@
-import { StyleSheet } from "react-native";
-
 import { ActionBar, AppButton } from "@/components";
 
 interface TreeEditorBarProps {
@@ -28,9 +26,9 @@ export function TreeEditorBar({
           icon="check-square"
           variant="neutral"
           onPress={onStartSelection}
-          style={styles.button}
+          isStretched
         />
-        <AppButton label="Add" icon="plus" onPress={onAdd} style={styles.button} />
+        <AppButton label="Add" icon="plus" onPress={onAdd} isStretched />
       </ActionBar>
     );
   }
@@ -40,16 +38,14 @@ export function TreeEditorBar({
         label={isAllSelected ? "Select none" : "Select all"}
         variant="neutral"
         onPress={onToggleAll}
-        style={styles.button}
+        isStretched
       />
       <AppButton
         label={`Edit ${selectedCount} selected`}
         disabled={selectedCount === 0}
         onPress={onOpenSelectionMenu}
-        style={styles.button}
+        isStretched
       />
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

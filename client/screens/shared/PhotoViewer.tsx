@@ -78,7 +78,7 @@ export function PhotoViewer({
               accessibilityLabel="Previous photo"
               disabled={index === 0}
               onPress={() => handleMove(-1)}
-              style={styles.fill}
+              isStretched
             />
             <AppButton
               variant="neutral"
@@ -87,7 +87,7 @@ export function PhotoViewer({
               accessibilityLabel="Next photo"
               disabled={index === photoIds.length - 1}
               onPress={() => handleMove(1)}
-              style={styles.fill}
+              isStretched
             />
           </>
         )

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm, useFormState, useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { AppButton, BottomSheet, InlineNotice, SegmentedControl } from "@/components";
 import type { NodeKind } from "@/domain/entities";
@@ -79,7 +78,7 @@ export function NodeFormSheet({
           label={getSubmitLabel(range.isValid ? range.tags.length : 1)}
           isLoading={isSubmitting}
           onPress={() => handleSave()}
-          style={styles.saveButton}
+          isStretched
         />
       }
     >
@@ -109,5 +108,3 @@ export function NodeFormSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });

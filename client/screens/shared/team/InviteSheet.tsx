@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm, useFormState } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { AppButton, BottomSheet, InlineNotice, useToast } from "@/components";
 import { invitationSchema } from "@/domain/accountSchemas";
@@ -55,7 +54,7 @@ export function InviteSheet({ onInvited, onClose }: InviteSheetProps) {
           icon="send"
           isLoading={isSubmitting}
           onPress={() => handleInvite()}
-          style={styles.sendButton}
+          isStretched
         />
       }
     >
@@ -89,5 +88,3 @@ export function InviteSheet({ onInvited, onClose }: InviteSheetProps) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ sendButton: { flex: 1 } });
