@@ -4,7 +4,6 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useNumberEntry, type NumberEntry } from "@/hooks/useNumberEntry";
 import {
   CLEARED_NA_MARK,
-  isNegativeAllowed,
   saveCells,
   selectCell,
   type ValueColumn,
