@@ -3,9 +3,9 @@ import { downloadProject, openTreeRow } from "@test/support/playwright/projectAc
 import { getReadingRow, openReview } from "@test/support/playwright/reviewActions";
 import { openSheet, typeColumn } from "@test/support/playwright/sheetActions";
 import { syncNow } from "@test/support/playwright/syncActions";
-import { pressButton } from "@test/support/playwright/templateActions";
 import { capturePhoto, reportDeficiency } from "@test/support/playwright/testRunActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
+import { pressButton } from "@test/support/playwright/controlActions";
 
 const TAGS = ["SD-1", "SD-2", "SD-3", "SD-4", "SD-5"];
 const INITIAL_READINGS = [210, 270, 300, 330, 360];

@@ -4,20 +4,21 @@ import { downloadProject, openProject } from "@test/support/playwright/projectAc
 import {
   getReadingRow,
   openReview,
-  pressDialogButton,
   selectReviewFilter,
 } from "@test/support/playwright/reviewActions";
-import { enterAirflow, syncNow } from "@test/support/playwright/syncActions";
+import { syncNow } from "@test/support/playwright/syncActions";
 import type { TestNode, TestProject } from "@test/support/seed/TestProject";
+import { pressDialogButton } from "@test/support/playwright/controlActions";
+import { enterAirflow } from "@test/support/playwright/testRunActions";
 
 interface ReviewFixtures {
   /** AHU-1 holds SD-1, which reads 500 of 500 CFM. */
-  job: { project: TestProject; system: TestNode; outlet: TestNode };
+  seeded: { project: TestProject; system: TestNode; outlet: TestNode };
   openAuthorReview(): Promise<Page>;
 }
 
 const test = base.extend<ReviewFixtures>({
-  job: async ({ organisation, technician }, use) => {
+  seeded: async ({ organisation, technician }, use) => {
     const template = await organisation.createTemplate();
     const project = await organisation.createProject({ assignees: [technician] });
     const system = await project.addNode({ name: "AHU-1" });
@@ -26,25 +27,25 @@ const test = base.extend<ReviewFixtures>({
     await project.saveResponse(technician, outlet, "Airflow", { value_num: 500 });
     await use({ project, system, outlet });
   },
-  openAuthorReview: async ({ job, author, openDevice }, use) => {
+  openAuthorReview: async ({ seeded, author, openDevice }, use) => {
     await use(async () => {
       const { page } = await openDevice(author);
-      await openReview(page, job.project.name);
+      await openReview(page, seeded.project.name);
       return page;
     });
   },
 });
 
 test("an open Review shows a reading as soon as a technician syncs it", async ({
-  job,
+  seeded,
   technician,
   openDevice,
   openAuthorReview,
 }) => {
   const page = await openAuthorReview();
   const device = await openDevice(technician, { automaticSync: false });
-  await downloadProject(device.page, job.project.name);
-  await enterAirflow(device.page, job.project.name, { "SD-1": "430" });
+  await downloadProject(device.page, seeded.project.name);
+  await enterAirflow(device.page, seeded.project.name, { "SD-1": "430" });
 
   await syncNow(device);
 
@@ -54,15 +55,15 @@ test("an open Review shows a reading as soon as a technician syncs it", async ({
 });
 
 test("a technician sees the comment of a returned project", async ({
-  job,
+  seeded,
   technician,
   openDevice,
   openAuthorReview,
 }) => {
-  await job.project.submit(technician);
+  await seeded.project.submit(technician);
   const device = await openDevice(technician);
-  await downloadProject(device.page, job.project.name);
-  await openProject(device.page, job.project.name);
+  await downloadProject(device.page, seeded.project.name);
+  await openProject(device.page, seeded.project.name);
   const page = await openAuthorReview();
 
   await page.getByRole("button", { name: "Return", exact: true }).click();
@@ -72,42 +73,60 @@ test("a technician sees the comment of a returned project", async ({
   await expect(device.page.getByText("Read SD-1 with the door closed.").last()).toBeVisible();
 });
 
-test("an author marks a submitted project complete, and reopens it", async ({
-  job,
+test("an author marks a submitted project complete", async ({
+  seeded,
   technician,
   openAuthorReview,
 }) => {
-  await job.project.submit(technician);
+  await seeded.project.submit(technician);
   const page = await openAuthorReview();
 
   await page.getByRole("button", { name: "Mark complete" }).click();
   await pressDialogButton(page, "Mark complete");
-  await expect(page.getByText(`${job.project.name} · Complete`)).toBeVisible();
-
-  await page.getByRole("button", { name: "Reopen" }).click();
-  await pressDialogButton(page, "Reopen");
-  await expect(page.getByText(`${job.project.name} · In progress`)).toBeVisible();
+  await expect(page.getByText(`${seeded.project.name} · Complete`)).toBeVisible();
 });
 
-test("Mark complete is refused if a reading arrives during its confirmation", async ({
-  job,
+test("an author reopens a complete project", async ({
+  seeded,
+  author,
   technician,
   openAuthorReview,
 }) => {
-  await job.project.submit(technician);
+  await seeded.project.submit(technician);
+  const { project } = await seeded.project.getRecords();
+  await author.api.POST("/projects/{project_id}/complete", {
+    params: { path: { project_id: project.id } },
+    body: { reviewed_version: project.version },
+  });
+  const page = await openAuthorReview();
+
+  await page.getByRole("button", { name: "Reopen" }).click();
+  await pressDialogButton(page, "Reopen");
+  await expect(page.getByText(`${seeded.project.name} · In progress`)).toBeVisible();
+});
+
+test("Mark complete is refused if a reading arrives during its confirmation", async ({
+  seeded,
+  technician,
+  openAuthorReview,
+}) => {
+  await seeded.project.submit(technician);
   const page = await openAuthorReview();
   await page.getByRole("button", { name: "Mark complete" }).click();
-  await job.project.saveResponse(technician, job.outlet, "Airflow", { value_num: 300 });
+  await seeded.project.saveResponse(technician, seeded.outlet, "Airflow", { value_num: 300 });
   await expect(page.getByText("1 answer arrived late")).toBeAttached();
 
   await pressDialogButton(page, "Mark complete");
 
   await expect(page.getByText("New results have arrived. Review them first.")).toBeVisible();
-  expect((await job.project.getRecords()).project.status).toBe("submitted");
+  expect((await seeded.project.getRecords()).project.status).toBe("submitted");
 });
 
-test("an author restores deleted equipment with its reading", async ({ job, openAuthorReview }) => {
-  await job.project.deleteNode(job.system);
+test("an author restores deleted equipment with its reading", async ({
+  seeded,
+  openAuthorReview,
+}) => {
+  await seeded.project.deleteNode(seeded.system);
   const page = await openAuthorReview();
   await selectReviewFilter(page, "Deleted equipment");
 
@@ -120,7 +139,7 @@ test("an author restores deleted equipment with its reading", async ({ job, open
 });
 
 test("scrolling loads further pages, and keeps only about a screenful mounted", async ({
-  job: { project, system, outlet },
+  seeded: { project, system, outlet },
   openAuthorReview,
 }) => {
   const names = Array.from({ length: 120 }, (_, index) => `RG-${index + 1}`);

@@ -3,7 +3,7 @@ import { downloadProject, openProject, openTreeRow } from "@test/support/playwri
 import type { TestDevice } from "@test/support/playwright/TestDevice";
 
 const test = base.extend<{ deviceWithUnsyncedReading: TestDevice }>({
-  deviceWithUnsyncedReading: async ({ organisation, technician, openDevice }, provideFixture) => {
+  deviceWithUnsyncedReading: async ({ organisation, technician, openDevice }, use) => {
     const template = await organisation.createTemplate();
     const project = await organisation.createProject({ assignees: [technician] });
     const system = await project.addNode({ name: "AHU-1" });
@@ -13,7 +13,7 @@ const test = base.extend<{ deviceWithUnsyncedReading: TestDevice }>({
     await (await openAirflowInput(device)).fill("450");
     await expect(device.page.getByText("Saved", { exact: true })).toBeVisible();
     await device.restartApp();
-    await provideFixture(device);
+    await use(device);
   },
 });
 

@@ -1,8 +1,9 @@
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject, openTreeRow } from "@test/support/playwright/projectActions";
-import { enterAirflow, syncNow } from "@test/support/playwright/syncActions";
+import { syncNow } from "@test/support/playwright/syncActions";
 import type { TestDevice } from "@test/support/playwright/TestDevice";
 import type { TestNode, TestProject } from "@test/support/seed/TestProject";
+import { enterAirflow } from "@test/support/playwright/testRunActions";
 
 interface SyncFixtures {
   seeded: { project: TestProject; item: TestNode };

@@ -8,10 +8,10 @@ import {
   openProject,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import { selectOption } from "@test/support/playwright/selectOption";
-import { addNumberStep, getStepRow, pressButton } from "@test/support/playwright/templateActions";
+import { addNumberStep, getStepRow } from "@test/support/playwright/templateActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
+import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 
 async function listTemplates(author: TestUser) {
   const { data } = await author.api.GET("/templates");

@@ -1,18 +1,17 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
 import { expect, test } from "@test/support/playwright/fixtures";
 import { selectProjectCardAction } from "@test/support/playwright/projectActions";
 import {
   getReadingRow,
   openReview,
-  pressDialogButton,
   selectReviewFilter,
 } from "@test/support/playwright/reviewActions";
 import { AIRFLOW_STEP, type TestOrganisation } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
 
 import type { ResponseContent } from "@/domain/entities";
+import { pressButton, pressDialogButton } from "@test/support/playwright/controlActions";
 
 async function seedSubmittedProject(organisation: TestOrganisation, technician: TestUser) {
   const template = await organisation.createTemplate({
@@ -72,10 +71,6 @@ async function seedSubmittedProject(organisation: TestOrganisation, technician: 
   await project.deleteNode(await project.addNode({ name: "Garage exhaust" }));
   await project.submit(technician);
   return { project, lateOutlet: outlets[3]! };
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
 }
 
 test("Review of a submitted project", async ({ organisation, author, technician, openDevice }) => {

@@ -10,6 +10,7 @@ import {
   type TestOrganisation,
 } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
+import { pressButton } from "@test/support/playwright/controlActions";
 
 const SYSTEM_NAME = "AHU-1 supply air";
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
@@ -97,7 +98,7 @@ test("Summary Sheet and Balance", async ({ organisation, technician, openDevice 
   const { project } = await seedProject(organisation, technician);
   const device = await openDevice(technician);
   const { page } = device;
-  const press = (name: string) => page.getByRole("button", { name, exact: true }).click();
+
   await downloadProject(page, project.name);
   await openSheet(page, project.name, SYSTEM_NAME);
   await expect(getCell(page, "SD-1")).toBeVisible();
@@ -109,7 +110,7 @@ test("Summary Sheet and Balance", async ({ organisation, technician, openDevice 
   await device.captureScreen("sheet-invalid-text");
   await page.getByRole("textbox").fill("300");
 
-  await press("Fill");
+  await pressButton(page, "Fill");
   await getCell(page, "SD-6").click();
   await device.captureScreen("sheet-fill", { allSizes: true });
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
@@ -119,15 +120,15 @@ test("Summary Sheet and Balance", async ({ organisation, technician, openDevice 
   await page.setViewportSize(PHONE_VIEWPORT);
 
   await getCell(page, "SD-10").click();
-  await press("Fill series");
+  await pressButton(page, "Fill series");
   await page.getByRole("textbox", { name: "Change per row" }).fill("10");
   await device.captureScreen("sheet-fill-series", { allSizes: true });
-  await press("Close");
-  await press("Cancel");
+  await pressButton(page, "Close");
+  await pressButton(page, "Cancel");
 
-  await press("Balance");
+  await pressButton(page, "Balance");
   await device.captureScreen("balance-unread");
-  await press("Back");
+  await pressButton(page, "Back");
 
   await page.getByRole("checkbox", { name: "VAV boxes" }).click();
   await device.captureScreen("sheet-wide", { allSizes: true });
@@ -135,19 +136,19 @@ test("Summary Sheet and Balance", async ({ organisation, technician, openDevice 
   await device.captureScreen("sheet-wide-scrolled");
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
   await device.captureScreen("sheet-editing-landscape");
-  await press("Done");
+  await pressButton(page, "Done");
   await device.captureScreen("sheet-landscape");
   await page.setViewportSize(PHONE_VIEWPORT);
 
-  await press("Balance");
+  await pressButton(page, "Balance");
   await device.captureScreen("balance", { allSizes: true });
   await page.getByRole("button", { name: /^VAV-1-03, Initial/ }).click();
   await device.captureScreen("balance-editing");
-  await press("Back");
+  await pressButton(page, "Back");
 
   await page.getByRole("checkbox", { name: "Start-up checks" }).click();
   await device.captureScreen("sheet-no-readings");
-  await press("Back");
+  await pressButton(page, "Back");
   await openTreeRow(page, "Exhaust");
   await device.captureScreen("sheet-empty");
 });

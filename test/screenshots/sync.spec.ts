@@ -4,8 +4,12 @@ import type { Route } from "@playwright/test";
 
 import { expect, test } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject, openTreeRow } from "@test/support/playwright/projectActions";
-import { enterAirflow, syncNow } from "@test/support/playwright/syncActions";
-import { capturePhoto, selectStepMenuAction } from "@test/support/playwright/testRunActions";
+import { syncNow } from "@test/support/playwright/syncActions";
+import {
+  capturePhoto,
+  enterAirflow,
+  selectStepMenuAction,
+} from "@test/support/playwright/testRunActions";
 
 /** Makes the server refuse the readings above 1,000, by invalidating them in transit. */
 function invalidateLargeReadings(route: Route) {

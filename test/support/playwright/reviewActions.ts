@@ -16,7 +16,3 @@ export function getReadingRow(page: Page, itemTitle: string, stepLabel = "Airflo
 export async function selectReviewFilter(page: Page, label: string) {
   await page.getByRole("checkbox", { name: new RegExp(`^${label}( ·|$)`) }).click();
 }
-
-export async function pressDialogButton(page: Page, name: string) {
-  await page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
-}

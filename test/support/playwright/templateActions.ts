@@ -1,10 +1,5 @@
-import { Buffer } from "node:buffer";
-
 import { expect, type Page } from "@playwright/test";
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
+import { pressButton } from "./controlActions";
 
 /** Starts in the template editor. Adds a required number step with a design value per equipment. */
 export async function addNumberStep(
@@ -21,12 +16,4 @@ export async function addNumberStep(
 
 export function getStepRow(page: Page, label: string) {
   return page.getByTestId("step-row").filter({ has: page.getByText(label, { exact: true }) });
-}
-
-/** Starts on the import screen. */
-export async function chooseScheduleFile(page: Page, lines: string[], buttonName = "Choose file") {
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, buttonName);
-  const buffer = Buffer.from(lines.join("\r\n"));
-  await (await chooser).setFiles({ name: "VAV schedule.csv", mimeType: "text/csv", buffer });
 }

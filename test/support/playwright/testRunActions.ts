@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { openProject, openTreeRow } from "./projectActions";
 
 /** The HTMLMediaElement.readyState of a playing video. */
 const HAVE_ENOUGH_DATA = 4;
@@ -26,4 +27,19 @@ export async function reportDeficiency(page: Page, stepLabel: string, descriptio
   await page.getByRole("textbox", { name: "Description" }).fill(description);
   await page.getByRole("button", { name: "Save deficiency" }).click();
   await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+/** Enters a text in the Airflow step of each item. Starts and ends on the Projects tab. */
+export async function enterAirflow(
+  page: Page,
+  projectName: string,
+  textsByItemTitle: Record<string, string>,
+) {
+  await openProject(page, projectName);
+  for (const [title, text] of Object.entries(textsByItemTitle)) {
+    await openTreeRow(page, title);
+    await page.getByRole("textbox", { name: "Airflow" }).fill(text);
+    await page.getByRole("button", { name: "Back" }).click();
+  }
+  await page.getByRole("button", { name: "Back" }).click();
 }

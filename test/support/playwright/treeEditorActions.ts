@@ -1,6 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-
-import { selectOption } from "./selectOption";
+import { selectOption } from "./controlActions";
 
 export interface NodeFormInput {
   kind?: "System" | "Equipment" | "Point";
