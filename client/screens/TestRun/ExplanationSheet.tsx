@@ -3,14 +3,15 @@ import type { TextInput } from "react-native";
 
 import { AppButton, BottomSheet, LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
-import { formatNumber } from "@/domain/numberFormat";
-import { exceedsLength, isBlank, sanitiseText } from "@/domain/text";
 import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
-import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { describeError } from "@/lib/api/errorMessages";
 
 import type { ResponseChanges, StepResponseEditor } from "./useStepResponse";
+import { useController, useForm } from "react-hook-form";
+import { z } from "zod";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { createTextSchema } from "@/domain/textSchemas";
 
 interface ExplanationSheetProps {
   editor: StepResponseEditor;
@@ -37,31 +38,30 @@ export function ExplanationSheet({
   onClose,
 }: ExplanationSheetProps) {
   const confirmDiscard = useDiscardConfirmation();
-  const locale = useNumberLocale();
+
   const inputRef = useRef<TextInput>(null);
   useAutoFocus(inputRef);
-  const [text, setText] = useState(initialText);
-  const [submitError, setSubmitError] = useState<string | null>(null);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(
+      z.object({ text: createTextSchema(MAX_TEXT_LENGTH).min(1, blankMessage) }),
+    ),
+    defaultValues: { text: initialText },
+    mode: "onChange",
+  });
+  const { field, fieldState } = useController({ control, name: "text" });
   // The revision on screen at opening, so that a pull while the user types causes a conflict.
   const [baseRev] = useState(editor.baseRev);
-  const lengthError = exceedsLength(text, MAX_TEXT_LENGTH)
-    ? `Use at most ${formatNumber(MAX_TEXT_LENGTH, locale)} characters.`
-    : null;
 
-  function handleChangeText(nextText: string) {
-    setText(nextText);
-    setSubmitError(null);
-  }
-
-  function handleSubmit() {
-    if (isBlank(sanitiseText(text))) return setSubmitError(blankMessage);
+  const handleSave = handleSubmit(({ text }) =>
     editor
-      .saveEntry(createChanges(text.trim()), baseRev)
-      .then(onClose, (error: unknown) => setSubmitError(`Not saved. ${describeError(error)}`));
-  }
+      .saveEntry(createChanges(text), baseRev)
+      .then(onClose, (error: unknown) =>
+        setError("text", { message: `Not saved. ${describeError(error)}` }),
+      ),
+  );
 
   async function handleClose() {
-    if (await confirmDiscard(text.trim() !== initialText.trim())) onClose();
+    if (await confirmDiscard(fieldState.isDirty)) onClose();
   }
 
   return (
@@ -70,22 +70,15 @@ export function ExplanationSheet({
       title={title}
       subtitle={editor.step.label}
       onClose={() => void handleClose()}
-      footer={
-        <AppButton
-          label={submitLabel}
-          disabled={lengthError !== null}
-          onPress={handleSubmit}
-          isStretched
-        />
-      }
+      footer={<AppButton label={submitLabel} onPress={() => handleSave()} isStretched />}
     >
       <LabeledTextField
         ref={inputRef}
         label={label}
         placeholder={placeholder}
-        value={text}
-        onChangeText={handleChangeText}
-        error={lengthError ?? submitError}
+        value={field.value}
+        onChangeText={field.onChange}
+        error={fieldState.error?.message}
         characterLimit={MAX_TEXT_LENGTH}
         multiline
       />
