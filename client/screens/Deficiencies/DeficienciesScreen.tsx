@@ -1,5 +1,5 @@
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 
 import { DeficiencyList } from "./DeficiencyList";
 

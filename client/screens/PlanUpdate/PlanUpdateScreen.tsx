@@ -20,7 +20,7 @@ import type { AppScreenProps } from "@/navigation/routes";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { confirmPlanUpdates, loadPlanUpdates } from "@/store/projects/statusThunks";
 
-import { TemplateChangeList } from "../shared/TemplateChangeList";
+import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
 import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpdate">) {

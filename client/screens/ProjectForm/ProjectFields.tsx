@@ -3,9 +3,9 @@ import type { Control } from "react-hook-form";
 import { SurfaceCard, WORK_TYPE_OPTIONS } from "@/components";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
 
-import { FormTextField } from "../shared/FormTextField";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import type { ProjectFormValues } from "./projectFormSchema";
-import { FormSelectField } from "@/screens/shared/FormSelectField";
+import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
 
 interface ProjectFieldsProps {
   control: Control<ProjectFormValues>;

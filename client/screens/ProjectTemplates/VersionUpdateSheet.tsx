@@ -5,8 +5,8 @@ import {
   type ProjectTemplate,
 } from "@/store/templates/templatesApi";
 
-import { TemplateChangeList } from "../shared/TemplateChangeList";
-import { VersionUpdateNotice } from "../shared/VersionUpdateNotice";
+import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
+import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 
 interface VersionUpdateSheetProps {
   projectId: string;

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ActionMenuSheet, type MenuAction } from "@/components";
 import { isProjectEditable, type DeviceProject } from "@/lib/database";
-import { useAuthorProjectActions } from "@/screens/shared/useAuthorProjectActions";
+import { useAuthorProjectActions } from "@/screens/shared/project/useAuthorProjectActions";
 
 interface ProjectMenuSheetProps {
   project: DeviceProject;

@@ -19,7 +19,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import type { DeviceProject } from "@/lib/database";
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 

@@ -6,7 +6,7 @@ import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 import { selectSyncState } from "@/store/sync/syncSlice";
 import { loadAttachableTemplates } from "@/store/templates/templateThunks";
-import { FirstSyncGate } from "@/screens/shared/FirstSyncGate";
+import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 
 interface NoProjectsMessageProps {
   isFiltered: boolean;

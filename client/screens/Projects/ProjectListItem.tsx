@@ -19,7 +19,7 @@ import {
 import { spaceScale } from "@/constants";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import type { DeviceProject } from "@/lib/database";
-import { useAuthorProjectActions } from "@/screens/shared/useAuthorProjectActions";
+import { useAuthorProjectActions } from "@/screens/shared/project/useAuthorProjectActions";
 import { startDownload } from "@/store/sync/syncThunks";
 
 import { ProjectDownloadControl } from "./ProjectDownloadControl";

@@ -23,9 +23,9 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useManualRefresh } from "@/hooks/useManualRefresh";
 import type { TabScreenProps } from "@/navigation/routes";
-import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
-import { SessionExpiredNotice } from "@/screens/shared/SessionExpiredNotice";
-import { SyncNoticeList } from "@/screens/shared/SyncNoticeList";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
+import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
+import { SyncNoticeList } from "@/screens/shared/sync/SyncNoticeList";
 import { selectIsOnline } from "@/store/device";
 import { selectProjects } from "@/store/projects/projectsSlice";
 

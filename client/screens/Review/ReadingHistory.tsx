@@ -6,7 +6,7 @@ import type { Step } from "@/domain/entities";
 import { formatDateTime } from "@/domain/timeFormat";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { describeError } from "@/lib/api/errorMessages";
-import { PhotoStrip } from "@/screens/shared/PhotoStrip";
+import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
 import { useGetReadingHistoryQuery, type ReviewRevision } from "@/store/review/reviewApi";
 
 import { describeEntry, describeRevisionValue, listFacts, listRemarks } from "./readingText";

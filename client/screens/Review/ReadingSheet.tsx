@@ -13,8 +13,8 @@ import { spaceScale } from "@/constants";
 import { formatQuantity } from "@/domain/numberFormat";
 import { describeTolerance } from "@/domain/tolerance";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/DeficiencyChip";
-import { PhotoStrip } from "@/screens/shared/PhotoStrip";
+import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
+import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
 import type { ReviewItem, ReviewReading } from "@/store/review/reviewApi";
 
 import { ReadingHistory } from "./ReadingHistory";

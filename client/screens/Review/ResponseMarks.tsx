@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { StatusChip, type IconName } from "@/components";
 import { spaceScale, type Tone } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
-import { formatDeficiencyTitle } from "@/screens/shared/DeficiencyChip";
+import { formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import type { ReviewRevision } from "@/store/review/reviewApi";
 
 export interface ResponseMark {

@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { createTextSchema } from "@/domain/textSchemas";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
-import { FormTextField } from "@/screens/shared/FormTextField";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import { useReturnProjectMutation } from "@/store/review/reviewApi";
 
 const returnSchema = z.object({

@@ -20,7 +20,7 @@ import type { TabScreenProps } from "@/navigation/routes";
 import { selectIsOnline } from "@/store/device";
 import { useAccount } from "@/hooks/useAccount";
 
-import { SessionExpiredNotice } from "../shared/SessionExpiredNotice";
+import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
 import { PreferencesCard } from "./PreferencesCard";
 import { SignOutRow } from "./SignOutRow";
 import { StorageSection } from "./StorageSection";

@@ -8,7 +8,7 @@ import { selectFreeByteCount } from "@/store/device";
 import { selectProjects } from "@/store/projects/projectsSlice";
 import { measureStorage } from "@/store/projects/storageThunks";
 
-import { LowStorageNotice } from "../shared/LowStorageNotice";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 import { DownloadedProjectRow } from "./DownloadedProjectRow";
 import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 

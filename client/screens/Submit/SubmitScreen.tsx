@@ -19,7 +19,7 @@ import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { describeError } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { selectIsOnline } from "@/store/device";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { submitProject } from "@/store/projects/statusThunks";

@@ -12,7 +12,7 @@ import {
 import { spaceScale } from "@/constants";
 import { getNodeTitle } from "@/domain/nodeNames";
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
 
 import { BALANCE_TITLE, BalanceView } from "./BalanceView";

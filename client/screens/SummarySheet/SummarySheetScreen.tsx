@@ -3,7 +3,7 @@ import { useState } from "react";
 import { DetailHeader, EmptyListMessage, ScreenLayout } from "@/components";
 import { useSyncOnLeave } from "@/hooks/useSyncOnLeave";
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 
 import { SHEET_TITLE, SheetView } from "./SheetView";
 import { useSheetTabs } from "./useSheetTabs";

@@ -6,7 +6,7 @@ import { spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { type ConflictSide, mergeConflict, type ResponseConflict } from "@/lib/database";
-import { PhotoStrip } from "@/screens/shared/PhotoStrip";
+import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
 import { pickConflict } from "@/store/sync/queueThunks";
 
 import { ConflictVersion } from "./ConflictVersion";

@@ -12,7 +12,7 @@ import {
 import { cornerRadii, spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
-import { ThumbnailImage } from "@/screens/shared/PhotoStrip";
+import { ThumbnailImage } from "@/screens/shared/photos/PhotoStrip";
 
 const MARK_SIZE = 26;
 

@@ -1,9 +1,9 @@
 import { ConnectivityNotice, InlineNotice, NoticeStack } from "@/components";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
-import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
-import { SessionExpiredNotice } from "@/screens/shared/SessionExpiredNotice";
-import { SyncNoticeList } from "@/screens/shared/SyncNoticeList";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
+import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
+import { SyncNoticeList } from "@/screens/shared/sync/SyncNoticeList";
 import { selectIsOnline } from "@/store/device";
 import { selectSyncState } from "@/store/sync/syncSlice";
 

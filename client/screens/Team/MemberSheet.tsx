@@ -11,7 +11,7 @@ import {
   type TeamMemberPatch,
 } from "@/store/team/teamApi";
 
-import { FormTextField } from "../shared/FormTextField";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import { RoleField } from "../shared/team/RoleField";
 
 interface MemberSheetProps {

@@ -5,7 +5,7 @@ import { AppIcon, AppText, FieldFrame, RowPressable, useThemeTokens } from "@/co
 import { controlSizes, cornerRadii, spaceScale } from "@/constants";
 import { STEP_INPUTS } from "@/domain/entities";
 import { STEP_INPUT_LABELS } from "@/domain/labels";
-import { STEP_INPUT_ICONS } from "@/screens/shared/stepInputIcons";
+import { STEP_INPUT_ICONS } from "@/screens/shared/templates/stepInputIcons";
 
 import type { StepFormControl } from "./stepForm";
 

@@ -8,9 +8,9 @@ import { isNumericStep } from "@/domain/calculations";
 import type { Step } from "@/domain/entities";
 import { TOLERANCE_KIND_LABELS } from "@/domain/labels";
 
-import { FormSelectField } from "../shared/FormSelectField";
+import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
 import type { StepFormControl } from "./stepForm";
-import { FormSwitchRow } from "@/screens/shared/FormSwitchRow";
+import { FormSwitchRow } from "@/screens/shared/forms/FormSwitchRow";
 
 const TOLERANCE_KIND_OPTIONS = createSelectOptions(TOLERANCE_KIND_LABELS);
 

@@ -5,7 +5,7 @@ import { spaceScale } from "@/constants";
 import { WORK_TYPE_LABELS } from "@/domain/labels";
 import type { CatalogueTemplate } from "@/lib/database";
 
-import { TemplateChangeList } from "../shared/TemplateChangeList";
+import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
 
 interface NewerVersionSheetProps {
   base: CatalogueTemplate;

@@ -24,7 +24,7 @@ import { findBrokenCalculation, needsNewKey } from "@/domain/stepEdits";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 
-import { useReorderGesture } from "../shared/ReorderHandle";
+import { useReorderGesture } from "@/screens/shared/forms/ReorderHandle";
 import { createBlankStep } from "./stepForm";
 import { describeStep } from "./stepPresentation";
 import { StepRow } from "./StepRow";

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText, CardSegment, IconTile, RowPressable, StatusChip } from "@/components";
 import { spaceScale } from "@/constants";
 import type { Step } from "@/domain/entities";
-import { STEP_INPUT_ICONS } from "@/screens/shared/stepInputIcons";
+import { STEP_INPUT_ICONS } from "@/screens/shared/templates/stepInputIcons";
 
-import { ReorderHandle } from "../shared/ReorderHandle";
+import { ReorderHandle } from "@/screens/shared/forms/ReorderHandle";
 
 interface StepRowProps {
   step: Step;

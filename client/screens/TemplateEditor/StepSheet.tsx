@@ -11,7 +11,7 @@ import { findBrokenCalculation, needsNewKey, removeStep } from "@/domain/stepEdi
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 
-import { FormTextField } from "../shared/FormTextField";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import { CalculationFields } from "./CalculationFields";
 import { DesignFields } from "./DesignFields";
 import { InputTypeField } from "./InputTypeField";
@@ -19,7 +19,7 @@ import { MoreStepOptions } from "./MoreStepOptions";
 import { createStepFormSchema, type StepFormControl } from "./stepForm";
 import { UnitField } from "./UnitField";
 import { createStepFormValues, type StepFormValues } from "./stepFormValues";
-import { FormSwitchRow } from "@/screens/shared/FormSwitchRow";
+import { FormSwitchRow } from "@/screens/shared/forms/FormSwitchRow";
 
 interface StepSheetProps {
   /** One of steps, or a blank step to add. */

@@ -17,7 +17,7 @@ import type { CatalogueTemplate } from "@/lib/database";
 import { selectIsOnline } from "@/store/device";
 import type { TemplateDraft } from "@/store/templates/templateThunks";
 
-import { useTemplateAction } from "../shared/useTemplateAction";
+import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { LeaveSheet } from "./LeaveSheet";
 import { NewerVersionSheet } from "./NewerVersionSheet";
 import { StepList } from "./StepList";

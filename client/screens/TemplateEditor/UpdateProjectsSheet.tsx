@@ -13,7 +13,7 @@ import { toggleMember } from "@/domain/sets";
 import { describeError } from "@/lib/api/errorMessages";
 import { useUpdateProjectVersionsMutation } from "@/store/templates/templatesApi";
 
-import { VersionUpdateNotice } from "../shared/VersionUpdateNotice";
+import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 import type { SavedTemplate } from "./useSaveTemplate";
 
 interface UpdateProjectsSheetProps extends SavedTemplate {

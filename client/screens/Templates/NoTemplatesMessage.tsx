@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyListMessage } from "@/components";
 
 import type { TemplateFilters } from "./filterTemplates";
-import { FirstSyncGate } from "@/screens/shared/FirstSyncGate";
+import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 
 interface NoTemplatesMessageProps {
   filters: TemplateFilters;

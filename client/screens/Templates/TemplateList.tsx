@@ -16,8 +16,8 @@ import type { CatalogueTemplate } from "@/lib/database";
 import { selectIsOnline } from "@/store/device";
 import { findDraft, type TemplateLibrary } from "@/store/templates/templateThunks";
 
-import { SessionExpiredNotice } from "../shared/SessionExpiredNotice";
-import { useTemplateAction } from "../shared/useTemplateAction";
+import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
+import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { filterTemplates, type TemplateFilters } from "./filterTemplates";
 import { TemplateCard } from "./TemplateCard";
 

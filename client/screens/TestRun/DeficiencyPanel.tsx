@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton, AppText, useThemeTokens } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
-import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/DeficiencyChip";
+import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 
 import { useTestRunItem } from "./TestRunContext";
 import type { StepResponseEditor } from "./useStepResponse";

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { EmptyListMessage } from "@/components";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { AttachTemplateSheet } from "@/screens/shared/AttachTemplateSheet";
+import { AttachTemplateSheet } from "@/screens/shared/nodeForm/AttachTemplateSheet";
 import { selectCanEditResponses } from "@/store/openProject/selectors";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 

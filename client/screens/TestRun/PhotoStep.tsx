@@ -1,5 +1,5 @@
 import { AppText } from "@/components";
-import { LowStorageNotice } from "@/screens/shared/LowStorageNotice";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 
 import { CameraDeniedNotice } from "./CameraDeniedNotice";
 import type { StepBodyProps } from "./stepBody";

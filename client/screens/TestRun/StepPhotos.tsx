@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { AppIcon, AppText, SpringPressable, useThemeTokens } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
-import { PhotoStrip, THUMBNAIL_SIZE } from "@/screens/shared/PhotoStrip";
+import { PhotoStrip, THUMBNAIL_SIZE } from "@/screens/shared/photos/PhotoStrip";
 
 import { useTestRunItem } from "./TestRunContext";
 import type { StepResponseEditor } from "./useStepResponse";

@@ -1,6 +1,6 @@
 import { useSyncOnLeave } from "@/hooks/useSyncOnLeave";
 import type { AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/OpenProjectGate";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 
 import { TestRunContent } from "./TestRunContent";
 

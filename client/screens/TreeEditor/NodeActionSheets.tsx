@@ -1,7 +1,7 @@
 import { ActionMenuSheet, type MenuAction } from "@/components";
 import type { EquipmentNode } from "@/domain/entities";
 import { canHaveTemplate, getAllowedChildKinds } from "@/domain/tree";
-import { AttachTemplateSheet } from "@/screens/shared/AttachTemplateSheet";
+import { AttachTemplateSheet } from "@/screens/shared/nodeForm/AttachTemplateSheet";
 
 import { AddNodesSheet } from "./AddNodesSheet";
 import { DuplicateNodeSheet } from "./DuplicateNodeSheet";

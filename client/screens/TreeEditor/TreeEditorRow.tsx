@@ -15,7 +15,7 @@ import type { EquipmentNode } from "@/domain/entities";
 import { getNodeFullName, getNodeTitle } from "@/domain/nodeNames";
 import { getAllowedChildKinds, type TreeEntry } from "@/domain/tree";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { ReorderHandle } from "@/screens/shared/ReorderHandle";
+import { ReorderHandle } from "@/screens/shared/forms/ReorderHandle";
 import { selectNodeVersion } from "@/store/openProject/selectors";
 
 import { NODE_KIND_ICONS } from "./nodePresentation";

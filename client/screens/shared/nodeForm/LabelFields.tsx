@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spaceScale } from "@/constants";
 import type { NodeKind } from "@/domain/entities";
 
-import { FormTextField } from "../FormTextField";
+import { FormTextField } from "../forms/FormTextField";
 import type { NodeFormControl } from "./TemplateFields";
 
 const EXAMPLES: Record<NodeKind, { name: string; tag: string; lastTag: string }> = {

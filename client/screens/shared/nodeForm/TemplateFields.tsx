@@ -4,7 +4,7 @@ import { LabeledTextField } from "@/components";
 import { allowsNegativeInStep } from "@/domain/units";
 
 import { type NodeFormResult, type NodeFormValues, type TemplateChoice } from "./nodeFormSchema";
-import { FormSelectField } from "../FormSelectField";
+import { FormSelectField } from "../forms/FormSelectField";
 
 export type NodeFormControl = Control<NodeFormValues, unknown, NodeFormResult>;
 

@@ -8,7 +8,7 @@ import { toFailure } from "@/lib/api/apiError";
 import { describeError } from "@/lib/api/errorMessages";
 import { useInviteMemberMutation, type TeamMember } from "@/store/team/teamApi";
 
-import { FormTextField } from "../FormTextField";
+import { FormTextField } from "../forms/FormTextField";
 import { RoleField } from "./RoleField";
 
 interface InviteSheetProps {

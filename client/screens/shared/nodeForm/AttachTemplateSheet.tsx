@@ -3,8 +3,8 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { selectNode } from "@/store/openProject/selectors";
 import { patchNodes } from "@/store/openProject/treeEditThunks";
 
-import { getEnteredDesignValues } from "./nodeForm/nodeFormSchema";
-import { NodeFormSheet } from "./nodeForm/NodeFormSheet";
+import { getEnteredDesignValues } from "./nodeFormSchema";
+import { NodeFormSheet } from "./NodeFormSheet";
 
 interface AttachTemplateSheetProps {
   nodeIds: string[];
