@@ -7,7 +7,7 @@ import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
 import { ReviewScreen } from "@/screens/Review/ReviewScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
-import { BalanceScreen } from "@/screens/SummarySheet/BalanceScreen";
+import { BalanceScreen } from "@/screens/SummarySheet/balance/BalanceScreen";
 import { SummarySheetScreen } from "@/screens/SummarySheet/SummarySheetScreen";
 import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
 import { AssignScreen } from "@/screens/Assign/AssignScreen";

@@ -10,12 +10,12 @@ import { useNodeResponses } from "@/hooks/useNodeResponses";
 import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
 import type { SheetTab } from "@/store/summarySheet/sheetTabs";
 
-import { CellEditor } from "./CellEditor";
-import { EntryLayout } from "./EntryLayout";
-import { FillPanel } from "./FillPanel";
+import { CellEditor } from "./entry/CellEditor";
+import { EntryLayout } from "./entry/EntryLayout";
+import { FillPanel } from "./fill/FillPanel";
 import { IdlePanel } from "./IdlePanel";
 import { ResponsesGate } from "./ResponsesGate";
-import { SheetGrid } from "./SheetGrid";
+import { SheetGrid } from "./grid/SheetGrid";
 import { SIDE_PANEL_WIDTH, SidePanel } from "./SheetPanel";
 import { TemplateTabs } from "./TemplateTabs";
 import { useSheet } from "./useSheet";

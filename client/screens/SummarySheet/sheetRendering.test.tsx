@@ -16,14 +16,23 @@ function mockProfileComponent(Component, getId) {
   };
 }
 
-jest.mock("./GridRow", () => ({
-  GridRow: mockProfileComponent(jest.requireActual("./GridRow").GridRow, ({ row }) => row.label),
+jest.mock("./grid/GridRow", () => ({
+  GridRow: mockProfileComponent(
+    jest.requireActual("./grid/GridRow").GridRow,
+    ({ row }) => row.label,
+  ),
 }));
-jest.mock("./GridHeader", () => ({
-  GridHeader: mockProfileComponent(jest.requireActual("./GridHeader").GridHeader, () => "header"),
+jest.mock("./grid/GridHeader", () => ({
+  GridHeader: mockProfileComponent(
+    jest.requireActual("./grid/GridHeader").GridHeader,
+    () => "header",
+  ),
 }));
-jest.mock("./GridTotals", () => ({
-  GridTotals: mockProfileComponent(jest.requireActual("./GridTotals").GridTotals, () => "totals"),
+jest.mock("./grid/GridTotals", () => ({
+  GridTotals: mockProfileComponent(
+    jest.requireActual("./grid/GridTotals").GridTotals,
+    () => "totals",
+  ),
 }));
 
 const WIDE_TEMPLATE_STEPS = Array.from({ length: 200 }, (_, index) =>

@@ -1,9 +1,9 @@
 import { ActionMenuSheet, type MenuAction } from "@/components";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 
-import { CameraOverlay } from "./CameraOverlay";
+import { CameraOverlay } from "./camera/CameraOverlay";
 import { ExplanationSheet } from "./ExplanationSheet";
-import type { StepCommands } from "./stepBody";
+import type { StepCommands } from "./steps/stepBody";
 import type { StepResponseEditor } from "./useStepResponse";
 import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 

@@ -2,8 +2,8 @@ import { createContext, useContext } from "react";
 
 import type { Step } from "@/domain/entities";
 
-import type { CameraAccess } from "./useCameraAccess";
-import type { FieldRegistry } from "./useFieldNavigation";
+import type { CameraAccess } from "./camera/useCameraAccess";
+import type { FieldRegistry } from "./entry/useFieldNavigation";
 
 /** Holds nothing that a keystroke changes, because each step card reads it. */
 export interface TestRunItem {

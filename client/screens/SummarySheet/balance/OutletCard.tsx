@@ -16,7 +16,7 @@ import { evaluateReading } from "@/domain/tolerance";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
-import { BLANK_TEXT } from "./GridParts";
+import { BLANK_TEXT } from "../grid/GridParts";
 
 interface OutletCardProps {
   row: SheetRow;

@@ -16,7 +16,7 @@ import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { getBalanceSteps, getBranches } from "@/store/summarySheet/balance";
 
 import { BALANCE_TITLE, BalanceView } from "./BalanceView";
-import { useSheetTabs } from "./useSheetTabs";
+import { useSheetTabs } from "../useSheetTabs";
 
 type BalanceScreenProps = AppScreenProps<"Balance">;
 

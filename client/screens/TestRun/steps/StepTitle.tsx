@@ -6,9 +6,9 @@ import { spaceScale } from "@/constants";
 import { isStepMissing } from "@/domain/completion";
 import type { SaveState } from "@/hooks/useFieldEntry";
 
-import { SaveIndicator } from "./SaveIndicator";
-import { useTestRunItem } from "./TestRunContext";
-import type { StepResponseEditor } from "./useStepResponse";
+import { SaveIndicator } from "../entry/SaveIndicator";
+import { useTestRunItem } from "../TestRunContext";
+import type { StepResponseEditor } from "../useStepResponse";
 
 export function StepTitle({ label, children }: { label: string; children: ReactNode }) {
   return (

@@ -9,7 +9,7 @@ import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import { describeFill } from "./describeFill";
 import { FillSeriesSheet } from "./FillSeriesSheet";
-import { panelButtonStyle, SheetPanel } from "./SheetPanel";
+import { panelButtonStyle, SheetPanel } from "../SheetPanel";
 
 interface FillPanelProps {
   /** The Fill down of the selected range. */

@@ -15,7 +15,7 @@ import {
   type GridColumn,
 } from "./gridLayout";
 import { CellText, FrozenCell, frozenContentStyle, getCellStyle, GroupDivider } from "./GridParts";
-import { isSameColumn } from "./selection";
+import { isSameColumn } from "../selection";
 
 export function GridHeader() {
   const { colors } = useThemeTokens();

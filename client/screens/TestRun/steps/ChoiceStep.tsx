@@ -2,7 +2,7 @@ import { SelectField } from "@/components";
 
 import type { StepBodyProps } from "./stepBody";
 import { StepStatus, StepTitle } from "./StepTitle";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 export function ChoiceStep({ editor, commands, children }: StepBodyProps) {
   const { step, content } = editor;

@@ -2,7 +2,7 @@ import { InlineNotice } from "@/components";
 
 import type { StepBodyProps } from "./stepBody";
 import { StepStatus, StepTitle } from "./StepTitle";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 export function NotApplicableStep({ editor, commands, children }: StepBodyProps) {
   const { isEditable } = useTestRunItem();

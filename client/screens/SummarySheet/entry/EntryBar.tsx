@@ -16,9 +16,9 @@ import { contentColumn, controlSizes, cornerRadii, fontFamilies, spaceScale } fr
 import type { ValueColumn } from "@/store/summarySheet/cells";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
-import { describeColumn } from "./gridLayout";
+import { describeColumn } from "../grid/gridLayout";
 import { useCellEntry } from "./useCellEntry";
-import { useIsLandscapePhone } from "./useSheetViewport";
+import { useIsLandscapePhone } from "../useSheetViewport";
 import { allowsNegativeInStep } from "@/domain/units";
 
 interface EntryBarProps {

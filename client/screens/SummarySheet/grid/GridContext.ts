@@ -5,7 +5,7 @@ import type { SheetPermissions, ValueColumn } from "@/store/summarySheet/cells";
 import type { SheetTab } from "@/store/summarySheet/sheetTabs";
 
 import type { ColumnGroup, GridLayout } from "./gridLayout";
-import type { Selection } from "./selection";
+import type { Selection } from "../selection";
 
 export interface GridEvents {
   onRowPress(nodeId: string): void;

@@ -6,7 +6,7 @@ import { isStepAnswered, isStepMissing } from "@/domain/completion";
 
 import type { StepBodyProps } from "./stepBody";
 import { StepMenuButton } from "./StepTitle";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 export function CheckStep({ editor, commands, children }: StepBodyProps) {
   const { isEditable } = useTestRunItem();

@@ -4,8 +4,8 @@ import { useTextEntry } from "@/hooks/useTextEntry";
 
 import type { StepBodyProps } from "./stepBody";
 import { StepStatus, StepTitle } from "./StepTitle";
-import { useEntryInput } from "./useEntryInput";
-import { EntryError } from "./EntryError";
+import { useEntryInput } from "../entry/useEntryInput";
+import { EntryError } from "../entry/EntryError";
 
 export function TextStep({ editor, commands, children }: StepBodyProps) {
   const { step, stepIndex } = editor;

@@ -6,7 +6,7 @@ import { controlSizes, cornerRadii } from "@/constants";
 
 import { useGridContext, useGridSelection } from "./GridContext";
 import { findColumn } from "./gridLayout";
-import { isSameColumn } from "./selection";
+import { isSameColumn } from "../selection";
 
 export const HANDLE_DIAMETER = 20;
 

@@ -4,7 +4,7 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { selectNodeResponses } from "@/store/openProject/selectors";
 
 import { findAdjacentField, type FieldPosition } from "./fieldOrder";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 function useHasAdjacentField(field: FieldPosition, direction: "previous" | "next"): boolean {
   const { nodeId, steps } = useTestRunItem();

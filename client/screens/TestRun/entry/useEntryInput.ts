@@ -4,7 +4,7 @@ import type { TextInput } from "react-native";
 import type { FieldEntry } from "@/hooks/useFieldEntry";
 
 import type { FieldPosition } from "./fieldOrder";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 /** Returns the props that connect a TextInput to entry and to the keyboard bar. */
 export function useEntryInput<Value>(

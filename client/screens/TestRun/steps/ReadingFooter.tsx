@@ -4,10 +4,10 @@ import { AppButton, DividerLine } from "@/components";
 import { spaceScale } from "@/constants";
 import type { SaveState } from "@/hooks/useFieldEntry";
 
-import { SaveIndicator } from "./SaveIndicator";
+import { SaveIndicator } from "../entry/SaveIndicator";
 import type { StepBodyProps } from "./stepBody";
 import { StepMenuButton } from "./StepTitle";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 interface ReadingFooterProps extends Omit<StepBodyProps, "children"> {
   entryStates: SaveState[];

@@ -15,12 +15,12 @@ import type { ValueField } from "@/store/summarySheet/cells";
 import type { SheetRow, SheetTab } from "@/store/summarySheet/sheetTabs";
 
 import { BalanceGuidance } from "./BalanceGuidance";
-import { CellEditor } from "./CellEditor";
-import { EntryLayout } from "./EntryLayout";
+import { CellEditor } from "../entry/CellEditor";
+import { EntryLayout } from "../entry/EntryLayout";
 import { OutletCard } from "./OutletCard";
-import { ResponsesGate } from "./ResponsesGate";
-import { useLockedCellNotice } from "./useLockedCellNotice";
-import { useVisibleSections } from "./useSheetViewport";
+import { ResponsesGate } from "../ResponsesGate";
+import { useLockedCellNotice } from "../entry/useLockedCellNotice";
+import { useVisibleSections } from "../useSheetViewport";
 
 export const BALANCE_TITLE = "Balance";
 

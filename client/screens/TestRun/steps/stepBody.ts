@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { StepResponseEditor } from "./useStepResponse";
+import type { StepResponseEditor } from "../useStepResponse";
 
 export interface StepCommands {
   openMenu(): void;

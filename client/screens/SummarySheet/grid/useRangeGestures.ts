@@ -8,7 +8,7 @@ import type { GridContextValue } from "./GridContext";
 import { findColumn, isValueColumn } from "./gridLayout";
 import type { GridScroller } from "./GridScroller";
 import { RangeDrag } from "./RangeDrag";
-import type { SheetSelection } from "./useSheetSelection";
+import type { SheetSelection } from "../useSheetSelection";
 
 /** A cell's own long press starts the range, and keeps the release from counting as a tap. */
 export const CELL_LONG_PRESS_MS = 300;

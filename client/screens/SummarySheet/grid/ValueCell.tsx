@@ -12,7 +12,7 @@ import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 import { useGridContext } from "./GridContext";
 import { describeColumn, type GridValueColumn } from "./gridLayout";
 import { BLANK_TEXT, CellText, getCellStyle } from "./GridParts";
-import { isSameColumn, type Selection } from "./selection";
+import { isSameColumn, type Selection } from "../selection";
 import { CELL_LONG_PRESS_MS } from "./useRangeGestures";
 
 const OUTLINE_WIDTH = 2;

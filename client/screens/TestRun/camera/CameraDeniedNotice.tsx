@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppButton, InlineNotice } from "@/components";
 import { spaceScale } from "@/constants";
 
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 interface CameraDeniedNoticeProps {
   /** Omitted where the photo is not the step's answer. */

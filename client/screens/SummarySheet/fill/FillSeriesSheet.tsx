@@ -20,8 +20,8 @@ import { getFillWrites, type FillPreview, type FillRequest } from "@/store/summa
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import { describeFill } from "./describeFill";
-import { describeColumn } from "./gridLayout";
-import { BLANK_TEXT } from "./GridParts";
+import { describeColumn } from "../grid/gridLayout";
+import { BLANK_TEXT } from "../grid/GridParts";
 import { useFillPreview } from "./useFill";
 import { formatCount, formatInteger } from "@/domain/countFormat";
 

@@ -29,10 +29,10 @@ import { computeGridLayout, findColumn, getMountedGroupRange } from "./gridLayou
 import { GridRow } from "./GridRow";
 import { GridScroller } from "./GridScroller";
 import { GridTotals } from "./GridTotals";
-import { isSameColumn } from "./selection";
+import { isSameColumn } from "../selection";
 import { HANDLE_DIAMETER, SelectionHandle } from "./SelectionHandle";
 import { useRangeGestures } from "./useRangeGestures";
-import type { SheetSelection } from "./useSheetSelection";
+import type { SheetSelection } from "../useSheetSelection";
 import { OverflowHint } from "./OverflowHint";
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;

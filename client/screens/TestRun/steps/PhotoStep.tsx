@@ -1,11 +1,11 @@
 import { AppText } from "@/components";
 import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 
-import { CameraDeniedNotice } from "./CameraDeniedNotice";
+import { CameraDeniedNotice } from "../camera/CameraDeniedNotice";
 import type { StepBodyProps } from "./stepBody";
-import { StepPhotos, TakePhotoButton } from "./StepPhotos";
+import { StepPhotos, TakePhotoButton } from "../StepPhotos";
 import { StepStatus, StepTitle } from "./StepTitle";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 export function PhotoStep({ editor, commands, children }: StepBodyProps) {
   const { isEditable, cameraAccess } = useTestRunItem();

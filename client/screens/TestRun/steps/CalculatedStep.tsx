@@ -12,7 +12,7 @@ import { describeCalculation } from "@/domain/describeCalculation";
 import { ReadingFooter } from "./ReadingFooter";
 import { ReadingDeviation, ReadingTitle } from "./ReadingSummary";
 import type { StepBodyProps } from "./stepBody";
-import { useTestRunItem } from "./TestRunContext";
+import { useTestRunItem } from "../TestRunContext";
 
 export function CalculatedStep({ children, ...bodyProps }: StepBodyProps) {
   const { step } = bodyProps.editor;
