@@ -31,6 +31,9 @@ from plenum.transactions import commit_successful_request
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_REQUEST_BYTES = 16 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+# The default random_page_cost suits spinning disks, and makes the planner scan a whole table to find
+# one batch of ids. JIT compilation takes longer than any of this server's queries.
+PLANNER_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
 # Reading a large project allocates tens of thousands of rows. At the default of 700 allocations,
 # the collector rescans them so often that it takes a third of the time.
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -90,6 +93,7 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
                 "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
                 # A plan that was prepared while a table was small would keep scanning all of it.
                 "prepare_threshold": None,
+                "options": PLANNER_OPTIONS,
             },
             # Keeps readings and e-mail addresses out of logged database errors.
             "hide_parameters": True,

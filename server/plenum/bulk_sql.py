@@ -4,17 +4,19 @@ A row is a dict or a dataclass with a value for every column. These writes bypas
 objects that the session has already loaded keep their old values.
 """
 
+from collections import ChainMap
 from collections.abc import Collection, Iterable
 from functools import cache
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
+    Select,
     SQLColumnExpression,
     Text,
-    Uuid,
     any_,
     bindparam,
     cast,
@@ -23,15 +25,32 @@ from sqlalchemy import (
     literal_column,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.types import NullType
 
 from plenum.extensions import db
 from plenum.models import Base
 
+RowT = TypeVar("RowT", bound=NamedTuple)
+
 
 def match_any_id(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like column.in_(ids), without a bind parameter for each id."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    # PostgreSQL reads this untyped text as uuid[]. Adapting a list takes several times as long.
+    array_text = "{" + ",".join(uuid.hex for uuid in ids) + "}"
+    return column == any_(literal(array_text, NullType()))
+
+
+def select_fields(row_type: type[NamedTuple], *models: type[Base]) -> Select[*tuple[Any, ...]]:
+    """Select each field of row_type from the first of models that has such a column."""
+    columns = ChainMap(*(dict(model.__table__.columns) for model in models))
+    return select(*(columns[name] for name in row_type._fields))
+
+
+def fetch_rows(row_type: type[RowT], query: Select[*tuple[Any, ...]]) -> list[RowT]:
+    """For a query from select_fields. A NamedTuple is much faster to read than an SQLAlchemy Row."""
+    db.session.flush()
+    return [row_type._make(row) for row in db.session.connection().execute(query).all()]
 
 
 def insert_rows(model: type[Base], rows: Collection[object]) -> None:

@@ -2,15 +2,31 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from plenum.bulk_sql import match_any_id, upsert_rows
+from plenum.bulk_sql import fetch_rows, match_any_id, select_fields, upsert_rows
 from plenum.domain.completion import ItemProgress, compute_item_progress
-from plenum.domain.protocols import AnswerFields
+from plenum.domain.enums import DeficiencyStatus
 from plenum.extensions import db
-from plenum.models import EquipmentNode, NodeProgress, Project, ProjectTemplate, Response, Step
+from plenum.models import EquipmentNode, NodeProgress, Project, Response
+from plenum.projects.steps import load_current_steps
+
+
+class AnswerRow(NamedTuple):
+    node_id: UUID
+    step_key: UUID
+    value_num: Decimal | None
+    value_text: str | None
+    na: bool
+    photo_ids: list[UUID]
+    deficiency_status: DeficiencyStatus | None
+
+
+SELECT_ANSWERS = select_fields(AnswerRow, Response)
 
 
 def refresh_node_progress(project: Project, node_ids: Collection[UUID] | None = None) -> None:
@@ -25,7 +41,7 @@ def refresh_node_progress(project: Project, node_ids: Collection[UUID] | None = 
         query = query.where(match_any_id(EquipmentNode.id, node_ids))
     nodes = db.session.execute(query).all()
     steps_by_template_id = load_current_steps(project)
-    answers_by_node_id = load_answers([node.id for node in nodes])
+    answers_by_node_id = load_answers([node_id for node_id, _, _ in nodes])
 
     rows, detached_node_ids = [], []
     for node_id, template_id, design_values in nodes:
@@ -48,32 +64,10 @@ def build_progress_row(project: Project, node_id: UUID, progress: ItemProgress) 
     return {"node_id": node_id, "project_id": project.id, **counts}
 
 
-def load_current_steps(project: Project) -> dict[UUID, list[Step]]:
-    """Return the steps of the project's version of each template, in order, by template id."""
-    steps_by_template_id: defaultdict[UUID, list[Step]] = defaultdict(list)
-    for template_id, step in db.session.execute(
-        select(ProjectTemplate.template_id, Step)
-        .join(Step, Step.version_id == ProjectTemplate.template_version_id)
-        .where(ProjectTemplate.project_id == project.id)
-        .order_by(Step.sort)
-    ):
-        steps_by_template_id[template_id].append(step)
-    return steps_by_template_id
-
-
-def load_answers(node_ids: Collection[UUID]) -> defaultdict[UUID, dict[UUID, AnswerFields]]:
+def load_answers(node_ids: Collection[UUID]) -> defaultdict[UUID, dict[UUID, AnswerRow]]:
     """Return the fields that completion depends on, by node id and step_key."""
-    answers_by_node_id: defaultdict[UUID, dict[UUID, AnswerFields]] = defaultdict(dict)
-    for answer in db.session.execute(
-        select(
-            Response.node_id,
-            Response.step_key,
-            Response.value_num,
-            Response.value_text,
-            Response.na,
-            Response.photo_ids,
-            Response.deficiency_status,
-        ).where(match_any_id(Response.node_id, node_ids))
-    ).all():
+    answers_by_node_id: defaultdict[UUID, dict[UUID, AnswerRow]] = defaultdict(dict)
+    query = SELECT_ANSWERS.where(match_any_id(Response.node_id, node_ids))
+    for answer in fetch_rows(AnswerRow, query):
         answers_by_node_id[answer.node_id][answer.step_key] = answer
     return answers_by_node_id

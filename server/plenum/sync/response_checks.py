@@ -11,7 +11,8 @@ from plenum.bulk_sql import match_any_id
 from plenum.domain.responses import compute_response_id, find_response_violation
 from plenum.errors import ApiError, ErrorCode, create_not_found_error
 from plenum.extensions import db
-from plenum.models import EquipmentNode, Photo, Project, ProjectTemplate, Step, TemplateVersion
+from plenum.models import EquipmentNode, Photo, Project
+from plenum.projects.steps import StepRow, load_steps_by_id
 from plenum.sync.push_schemas import ResponseItem
 
 
@@ -21,7 +22,7 @@ class ResponseChecker:
     # Deleted nodes included.
     node_ids: set[UUID]
     # From any version of any template that the project has ever used.
-    steps_by_id: dict[UUID, Step]
+    steps_by_id: dict[UUID, StepRow]
     project_id_by_photo_id: dict[UUID, UUID]
 
     @classmethod
@@ -33,20 +34,11 @@ class ResponseChecker:
                 match_any_id(EquipmentNode.id, {payload.node_id for payload in payloads}),
             )
         )
-        steps = db.session.scalars(
-            select(Step)
-            .join(TemplateVersion)
-            .join(ProjectTemplate, ProjectTemplate.template_id == TemplateVersion.template_id)
-            .where(
-                ProjectTemplate.project_id == project.id,
-                match_any_id(Step.id, {payload.step_id for payload in payloads}),
-            )
-        )
         photo_ids = {photo_id for payload in payloads for photo_id in payload.photo_ids}
         return cls(
             project_id=project.id,
             node_ids=set(node_ids),
-            steps_by_id={step.id: step for step in steps},
+            steps_by_id=load_steps_by_id(project, {payload.step_id for payload in payloads}),
             project_id_by_photo_id=load_photo_projects(photo_ids),
         )
 

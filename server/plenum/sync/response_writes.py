@@ -3,19 +3,20 @@
 from collections.abc import Container, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
 
-from plenum.bulk_sql import insert_rows, match_any_id, upsert_rows
-from plenum.domain.enums import ProjectStatus
+from plenum.bulk_sql import fetch_rows, insert_rows, match_any_id, select_fields
+from plenum.domain.enums import DeficiencyStatus, ProjectStatus
 from plenum.domain.project_status import StatusEvent
 from plenum.domain.protocols import ContentFields
 from plenum.domain.responses import is_content_equal
 from plenum.errors import ApiError
 from plenum.extensions import db
-from plenum.models import DeficiencyNumber, Photo, Project, Response, ResponseRevision, User
+from plenum.models import DeficiencyNumber, Photo, Project, Response, User
 from plenum.projects.changes import publish_record_change
 from plenum.projects.progress import refresh_node_progress
 from plenum.projects.status import change_status_if_allowed
@@ -23,11 +24,29 @@ from plenum.projects.timestamps import allocate_timestamps
 from plenum.sync.downloads import WriteAccess
 from plenum.sync.push_schemas import ResponseItem, ResponsePayload
 from plenum.sync.response_checks import ResponseChecker
+from plenum.sync.revision_queries import write_revisions
 
 
 @dataclass(frozen=True)
 class Conflict:
     response_id: UUID
+
+
+class ContentRow(NamedTuple):
+    id: UUID
+    server_rev: int
+    value_num: Decimal | None
+    value_text: str | None
+    initial_num: Decimal | None
+    na: bool
+    na_reason: str
+    note: str
+    photo_ids: list[UUID]
+    deficiency_status: DeficiencyStatus | None
+    deficiency_description: str
+
+
+SELECT_CONTENTS = select_fields(ContentRow, Response)
 
 
 class StoredContent(NamedTuple):
@@ -78,22 +97,8 @@ def apply_response_items(
 
 
 def load_stored_contents(items: Sequence[ResponseItem]) -> dict[UUID, StoredContent]:
-    rows = db.session.execute(
-        select(
-            Response.id,
-            Response.server_rev,
-            Response.value_num,
-            Response.value_text,
-            Response.initial_num,
-            Response.na,
-            Response.na_reason,
-            Response.note,
-            Response.photo_ids,
-            Response.deficiency_status,
-            Response.deficiency_description,
-        ).where(match_any_id(Response.id, (item.entity_id for item in items)))
-    )
-    return {row.id: StoredContent(row.server_rev, row) for row in rows.all()}
+    query = SELECT_CONTENTS.where(match_any_id(Response.id, (item.entity_id for item in items)))
+    return {row.id: StoredContent(row.server_rev, row) for row in fetch_rows(ContentRow, query)}
 
 
 def save_revisions(
@@ -107,21 +112,11 @@ def save_revisions(
         "arrived_after_unassignment": access == WriteAccess.AFTER_UNASSIGNMENT,
     }
     timestamps = allocate_timestamps(project, len(revisions))
-    # Each row has the columns of both tables, and each table ignores the others.
     rows = [
-        {
-            **vars(payload),
-            **shared_columns,
-            "id": response_id,
-            "response_id": response_id,
-            "server_rev": server_rev,
-            "changed_at": timestamp,
-        }
+        {**vars(payload), "id": response_id, "server_rev": server_rev, "changed_at": timestamp}
         for (response_id, server_rev, payload), timestamp in zip(revisions, timestamps, strict=True)
     ]
-    insert_rows(ResponseRevision, rows)
-    latest_rows = {row["id"]: row for row in rows}
-    upsert_rows(Response, latest_rows.values())
+    write_revisions(rows, shared_columns)
 
 
 def save_new_photos(

@@ -13,8 +13,9 @@ from plenum.errors import ApiError, ErrorCode
 from plenum.extensions import db
 from plenum.models import EquipmentNode, NodeProgress, Project, ProjectTemplate, TemplateVersion
 from plenum.projects.changes import publish_summary_change
-from plenum.projects.progress import load_answers, load_current_steps
+from plenum.projects.progress import load_answers
 from plenum.projects.status import change_status
+from plenum.projects.steps import load_current_steps
 from plenum.sync.push_schemas import SubmitPayload
 
 MAX_LISTED_MISSING_STEPS = 100
