@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
-import { selectOption } from "@test/support/selectOption";
+import { selectOption } from "@test/support/screens/selectOption";
 
 import { SelectField } from "./SelectField";
 

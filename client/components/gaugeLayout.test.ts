@@ -1,5 +1,5 @@
 import { evaluateReading } from "@/domain/tolerance";
-import { buildStep } from "@test/support/entityBuilders";
+import { buildStep } from "@test/support/builders/entityBuilders";
 
 import { computeGaugeLayout, DESIGN_POSITION } from "./gaugeLayout";
 

@@ -1,4 +1,4 @@
-import { buildContent, buildStep } from "@test/support/entityBuilders";
+import { buildContent, buildStep } from "@test/support/builders/entityBuilders";
 import inputVectors from "@test/vectors/calculation_inputs.json";
 import calculationVectors from "@test/vectors/calculations.json";
 

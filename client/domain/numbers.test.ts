@@ -1,4 +1,4 @@
-import { DE_DE, EN_US } from "@test/support/entityBuilders";
+import { DE_DE, EN_US } from "@test/support/builders/entityBuilders";
 import formatVectors from "@test/vectors/number_format.json";
 import validityVectors from "@test/vectors/number_validity.json";
 import fc from "fast-check";

@@ -1,4 +1,4 @@
-import { buildContent, buildStep } from "@test/support/entityBuilders";
+import { buildContent, buildStep } from "@test/support/builders/entityBuilders";
 import idVectors from "@test/vectors/response_id.json";
 import validityVectors from "@test/vectors/response_validity.json";
 import textVectors from "@test/vectors/text.json";

@@ -1,4 +1,4 @@
-import { buildStep } from "@test/support/entityBuilders";
+import { buildStep } from "@test/support/builders/entityBuilders";
 
 import { findBrokenCalculation, needsNewKey, insertStep } from "./stepEdits";
 

@@ -1,4 +1,4 @@
-import { buildNode } from "@test/support/entityBuilders";
+import { buildNode } from "@test/support/builders/entityBuilders";
 import placementVectors from "@test/vectors/tree_placement.json";
 
 import { buildTree, findPlacementViolation, getAncestors, getChildren } from "./tree";

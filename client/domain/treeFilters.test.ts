@@ -1,5 +1,5 @@
-import { buildNode } from "@test/support/entityBuilders";
-import { projectTreeArbitrary } from "@test/support/treeArbitraries";
+import { buildNode } from "@test/support/builders/entityBuilders";
+import { projectTreeArbitrary } from "@test/support/builders/treeArbitraries";
 import fc from "fast-check";
 
 import { buildTree, getAncestors, getDescendants } from "./tree";

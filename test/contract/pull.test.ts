@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { SAMPLE_JPEG } from "@test/support/nodeFileStorage";
+import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
 
 import { ContractDevice, ENTERED_AT } from "./ContractDevice";
 import { type ContractFixture, describeContract, PAGE_RECORD_COUNT } from "./describeContract";

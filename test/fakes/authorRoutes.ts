@@ -1,7 +1,7 @@
 // The author calls that set up data for sync. They check access, and trust their input.
 import { randomUUID } from "node:crypto";
 
-import { buildStep } from "../support/entityBuilders";
+import { buildStep } from "@test/support/builders/entityBuilders";
 import { type AuthenticatedRequest, createJsonResponse, type FakeRoutes } from "./fakeRoute";
 import { advanceTimestamp, type FakeProject, type Schemas, summariseProject } from "./fakeState";
 

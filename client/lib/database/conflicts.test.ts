@@ -3,7 +3,7 @@ import {
   buildServerResponse,
   openSeededDatabase,
   type SeededDatabase,
-} from "@test/support/seededDatabase";
+} from "@test/support/device/seededDatabase";
 
 import { getSyncQueue, resolveConflict } from ".";
 

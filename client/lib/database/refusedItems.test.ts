@@ -2,7 +2,7 @@ import {
   buildServerResponse,
   openSeededDatabase,
   type SeededDatabase,
-} from "@test/support/seededDatabase";
+} from "@test/support/device/seededDatabase";
 
 import { discardSyncItem, getSyncQueue, listDependants, retrySyncItems } from ".";
 

@@ -1,11 +1,11 @@
-import { buildNode } from "@test/support/entityBuilders";
+import { buildNode } from "@test/support/builders/entityBuilders";
 import {
   AIRFLOW,
   buildServerResponse,
   openSeededDatabase,
   PROJECT_ID,
   type SeededDatabase,
-} from "@test/support/seededDatabase";
+} from "@test/support/device/seededDatabase";
 
 import {
   countSubtreeResponses,

@@ -1,12 +1,12 @@
 import { MAX_NODES_PER_PROJECT } from "@/domain/limits";
-import { buildNode } from "@test/support/entityBuilders";
+import { buildNode } from "@test/support/builders/entityBuilders";
 import {
   AIRFLOW,
   buildVersion,
   openSeededDatabase,
   PROJECT_ID,
   type SeededDatabase,
-} from "@test/support/seededDatabase";
+} from "@test/support/device/seededDatabase";
 
 import { applyPlanUpdates, listPlanUpdates, type NodeAddition, type TreeEdit } from ".";
 import { replaceCatalogue } from "./repositories/templateRepository";

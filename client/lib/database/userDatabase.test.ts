@@ -1,4 +1,8 @@
-import { openSeededDatabase, PROJECT_ID, type SeededDatabase } from "@test/support/seededDatabase";
+import {
+  openSeededDatabase,
+  PROJECT_ID,
+  type SeededDatabase,
+} from "@test/support/device/seededDatabase";
 
 import {
   deleteUserData,

@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 
-import { SAMPLE_JPEG } from "@test/support/nodeFileStorage";
-import { createOutletScenario } from "@test/support/outletScenario";
+import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
+import { createOutletScenario } from "@test/support/device/outletScenario";
 import { getStep } from "@test/support/seed/TestProject";
-import { createTestAdapters } from "@test/support/testAdapters";
+import { createTestAdapters } from "@test/support/device/testAdapters";
 
 import {
   addPhoto,

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton, pressControl, typeInInput } from "@test/support/screenActions";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton, pressControl, typeInInput } from "@test/support/screens/screenActions";
 
 /** Sam Okafor is assigned, and Priya Nair is not. */
 async function renderAssign() {

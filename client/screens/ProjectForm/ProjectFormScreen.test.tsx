@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton, typeInInput } from "@test/support/screenActions";
-import { selectOption } from "@test/support/selectOption";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
+import { selectOption } from "@test/support/screens/selectOption";
 
 async function renderNewProjectForm() {
   const context = await renderOutletProject("author");

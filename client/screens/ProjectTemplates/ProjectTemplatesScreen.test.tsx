@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createJsonResponse } from "@test/fakes/fakeRoute";
-import { buildStep } from "@test/support/entityBuilders";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton } from "@test/support/screenActions";
+import { buildStep } from "@test/support/builders/entityBuilders";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton } from "@test/support/screens/screenActions";
 
 const current_version = {
   id: "first",

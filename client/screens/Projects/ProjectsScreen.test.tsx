@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { syncNow } from "@/store/sync/syncThunks";
-import { createOutletScenario } from "@test/support/outletScenario";
-import { renderApp } from "@test/support/renderApp";
-import { pressButton } from "@test/support/screenActions";
-import { selectOption } from "@test/support/selectOption";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { renderApp } from "@test/support/screens/renderApp";
+import { pressButton } from "@test/support/screens/screenActions";
+import { selectOption } from "@test/support/screens/selectOption";
 
 async function renderProjects(scenario) {
   const app = await renderApp(scenario);

@@ -1,8 +1,8 @@
 import { screen, act } from "@testing-library/react-native";
 
-import { renderReview } from "@test/support/renderReview";
-import { buildReviewItem } from "@test/support/reviewBuilders";
-import { confirmDialog, pressButton, typeInInput } from "@test/support/screenActions";
+import { renderReview } from "@test/support/screens/renderReview";
+import { buildReviewItem } from "@test/support/builders/reviewBuilders";
+import { confirmDialog, pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 describe("Mark complete", () => {
   test("is not offered before the project is submitted", async () => {

@@ -1,9 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { buildStep } from "@test/support/entityBuilders";
-import { renderReview, REVIEW_ROUTE } from "@test/support/renderReview";
-import { buildReading, buildReviewItem, buildRevision } from "@test/support/reviewBuilders";
-import { pressButton, pressControl } from "@test/support/screenActions";
+import { buildStep } from "@test/support/builders/entityBuilders";
+import { renderReview, REVIEW_ROUTE } from "@test/support/screens/renderReview";
+import {
+  buildReading,
+  buildReviewItem,
+  buildRevision,
+} from "@test/support/builders/reviewBuilders";
+import { pressButton, pressControl } from "@test/support/screens/screenActions";
 
 import type { ReviewReading, ReviewRevision } from "@/store/review/reviewApi";
 

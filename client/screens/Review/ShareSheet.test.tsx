@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { renderReview } from "@test/support/renderReview";
-import { pressButton } from "@test/support/screenActions";
+import { renderReview } from "@test/support/screens/renderReview";
+import { pressButton } from "@test/support/screens/screenActions";
 
 import type { ProjectReport } from "@/store/review/reportThunks";
 

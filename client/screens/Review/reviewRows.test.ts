@@ -1,4 +1,4 @@
-import { buildReading, buildReviewItem } from "@test/support/reviewBuilders";
+import { buildReading, buildReviewItem } from "@test/support/builders/reviewBuilders";
 
 import { buildReviewRows } from "./reviewRows";
 

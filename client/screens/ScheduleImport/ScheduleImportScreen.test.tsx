@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorResponse, createJsonResponse } from "@test/fakes/fakeRoute";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton } from "@test/support/screenActions";
-import { selectOption } from "@test/support/selectOption";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton } from "@test/support/screens/screenActions";
+import { selectOption } from "@test/support/screens/selectOption";
 
 const PREVIEW_ROUTE = "POST /projects/:id/schedule-previews";
 const IMPORT_ROUTE = "POST /projects/:id/schedule-imports";

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import type { Role } from "@/domain/entities";
 import { selectPreferences } from "@/store/preferences";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { renderSyncScreen } from "@test/support/renderSyncScreen";
-import { confirmDialog, pressButton, pressControl } from "@test/support/screenActions";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { renderSyncScreen } from "@test/support/screens/renderSyncScreen";
+import { confirmDialog, pressButton, pressControl } from "@test/support/screens/screenActions";
 
 async function renderSettings(role: Role = "technician") {
   const context = await renderOutletProject(role);

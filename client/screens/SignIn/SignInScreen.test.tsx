@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@test/fakes/fakeRoute";
-import { createOutletScenario } from "@test/support/outletScenario";
-import { renderApp } from "@test/support/renderApp";
-import { pressButton, typeInInput } from "@test/support/screenActions";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { renderApp } from "@test/support/screens/renderApp";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 async function renderSignIn() {
   const { server, adapters, technician } = await createOutletScenario();

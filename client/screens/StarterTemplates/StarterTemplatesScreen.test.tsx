@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { createJsonResponse } from "@test/fakes/fakeRoute";
-import { renderTemplates } from "@test/support/renderTemplates";
-import { pressButton } from "@test/support/screenActions";
+import { renderTemplates } from "@test/support/screens/renderTemplates";
+import { pressButton } from "@test/support/screens/screenActions";
 
 const STARTERS = ["Pump", "Coil"].map((name) => ({
   slug: name.toLowerCase(),

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton, typeInInput } from "@test/support/screenActions";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 async function renderWithMissingReading() {
   const app = await renderOutletProject("technician", ({ saveAirflows }) => saveAirflows(500, 500));

@@ -1,8 +1,8 @@
-import { buildStep } from "@test/support/entityBuilders";
-import { renderSheet } from "@test/support/renderSheet";
-import { pressButton, typeInInput } from "@test/support/screenActions";
-import { AIRFLOW, buildServerResponse, PROJECT_ID } from "@test/support/seededDatabase";
-import { createConflict } from "@test/support/sheetSetup";
+import { buildStep } from "@test/support/builders/entityBuilders";
+import { renderSheet } from "@test/support/screens/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
+import { AIRFLOW, buildServerResponse, PROJECT_ID } from "@test/support/device/seededDatabase";
+import { createConflict } from "@test/support/device/seedSheet";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 

@@ -1,6 +1,6 @@
-import { buildStep } from "@test/support/entityBuilders";
-import { renderSheet } from "@test/support/renderSheet";
-import { pressButton, typeInInput } from "@test/support/screenActions";
+import { buildStep } from "@test/support/builders/entityBuilders";
+import { renderSheet } from "@test/support/screens/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const mockCommittedIds = new Set();

@@ -4,8 +4,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import type { ResponseContent } from "@/domain/entities";
 import { submitProject } from "@/store/projects/statusThunks";
-import { renderSyncScreen } from "@test/support/renderSyncScreen";
-import { confirmDialog, pressButton, pressControl } from "@test/support/screenActions";
+import { renderSyncScreen } from "@test/support/screens/renderSyncScreen";
+import { confirmDialog, pressButton, pressControl } from "@test/support/screens/screenActions";
 
 let app: Awaited<ReturnType<typeof renderSyncScreen>>;
 

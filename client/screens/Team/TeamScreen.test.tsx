@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createErrorResponse, createJsonResponse } from "@test/fakes/fakeRoute";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { pressButton, typeInInput } from "@test/support/screenActions";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 async function renderTeam() {
   const context = await renderOutletProject("author");

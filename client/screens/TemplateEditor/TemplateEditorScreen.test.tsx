@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { countUnsyncedData } from "@/store/session/sessionThunks";
 import { syncNow } from "@/store/sync/syncThunks";
 import { createJsonResponse } from "@test/fakes/fakeRoute";
-import { renderTemplates } from "@test/support/renderTemplates";
-import { pressButton, pressControl, typeInInput } from "@test/support/screenActions";
+import { renderTemplates } from "@test/support/screens/renderTemplates";
+import { pressButton, pressControl, typeInInput } from "@test/support/screens/screenActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
 
 const CALCULATION_STEPS = [

@@ -1,4 +1,4 @@
-import { EN_US } from "@test/support/entityBuilders";
+import { EN_US } from "@test/support/builders/entityBuilders";
 
 import { createBlankStep, createStepFormSchema } from "./stepForm";
 import { createStepFormValues } from "./stepFormValues";

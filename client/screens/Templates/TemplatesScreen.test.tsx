@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createJsonResponse } from "@test/fakes/fakeRoute";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { renderTemplates } from "@test/support/renderTemplates";
-import { listTestIdSuffixes, pressButton } from "@test/support/screenActions";
-import { selectOption } from "@test/support/selectOption";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { renderTemplates } from "@test/support/screens/renderTemplates";
+import { listTestIdSuffixes, pressButton } from "@test/support/screens/screenActions";
+import { selectOption } from "@test/support/screens/selectOption";
 
 async function renderList() {
   const app = await renderTemplates(

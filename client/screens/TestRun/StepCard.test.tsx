@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, typeInInput } from "@test/support/screenActions";
-import { renderTestRun, selectStepMenuAction } from "@test/support/renderTestRun";
-import { selectOption } from "@test/support/selectOption";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
+import { renderTestRun, selectStepMenuAction } from "@test/support/screens/renderTestRun";
+import { selectOption } from "@test/support/screens/selectOption";
 
 const CHECK_STEP = { label: "Damper moves", input: "check" };
 const CHOICE_STEP = { label: "Position", input: "choice", choices: ["Open", "Closed"] };

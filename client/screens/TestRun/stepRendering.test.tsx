@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { typeInInput } from "@test/support/screenActions";
-import { renderTestRun } from "@test/support/renderTestRun";
+import { typeInInput } from "@test/support/screens/screenActions";
+import { renderTestRun } from "@test/support/screens/renderTestRun";
 
 const mockRenderedLabels = new Set();
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { syncNow } from "@/store/sync/syncThunks";
-import { renderOutletProject } from "@test/support/renderOutletProject";
-import { listTestIdSuffixes, pressButton } from "@test/support/screenActions";
+import { renderOutletProject } from "@test/support/screens/renderOutletProject";
+import { listTestIdSuffixes, pressButton } from "@test/support/screens/screenActions";
 
 async function renderEditor({ isInsideSystem = true, prepare = undefined } = {}) {
   const app = await renderOutletProject("author", prepare);

@@ -1,6 +1,6 @@
-import { AIRFLOW, PROJECT_ID } from "@test/support/seededDatabase";
-import { seedSheet } from "@test/support/sheetSetup";
-import { startTestStore } from "@test/support/startTestStore";
+import { AIRFLOW, PROJECT_ID } from "@test/support/device/seededDatabase";
+import { seedSheet } from "@test/support/device/seedSheet";
+import { startTestStore } from "@test/support/device/startTestStore";
 
 import { detachPhoto, saveResponses } from "./editThunks";
 import { openProject, retainResponses } from "./loadThunks";

@@ -1,7 +1,7 @@
-import { createOutletScenario } from "@test/support/outletScenario";
-import { AIRFLOW, PROJECT_ID } from "@test/support/seededDatabase";
-import { seedSheet } from "@test/support/sheetSetup";
-import { startTestStore } from "@test/support/startTestStore";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { AIRFLOW, PROJECT_ID } from "@test/support/device/seededDatabase";
+import { seedSheet } from "@test/support/device/seedSheet";
+import { startTestStore } from "@test/support/device/startTestStore";
 
 import { getProject, openUserDatabase } from "@/lib/database";
 

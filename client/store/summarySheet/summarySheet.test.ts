@@ -1,7 +1,7 @@
-import { buildNode } from "@test/support/entityBuilders";
-import { AIRFLOW, buildVersion, NAMEPLATE, PROJECT_ID } from "@test/support/seededDatabase";
-import { createConflict, getOutletId, seedSheet, SYSTEM_ID } from "@test/support/sheetSetup";
-import { startTestStore } from "@test/support/startTestStore";
+import { buildNode } from "@test/support/builders/entityBuilders";
+import { AIRFLOW, buildVersion, NAMEPLATE, PROJECT_ID } from "@test/support/device/seededDatabase";
+import { createConflict, getOutletId, seedSheet, SYSTEM_ID } from "@test/support/device/seedSheet";
+import { startTestStore } from "@test/support/device/startTestStore";
 
 import * as tolerance from "@/domain/tolerance";
 import { buildTree } from "@/domain/tree";

@@ -1,5 +1,5 @@
-import { createOutletScenario } from "@test/support/outletScenario";
-import { startTestStore } from "@test/support/startTestStore";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { startTestStore } from "@test/support/device/startTestStore";
 
 import { signOut } from "../session/sessionThunks";
 

@@ -7,7 +7,7 @@ import {
 } from "@/lib/database";
 import { downloadProject, runSync, type SyncContext } from "@/lib/sync";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { createTestAdapters, type TestAdapters } from "@test/support/testAdapters";
+import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
 
 import type { UniqueValue } from "./ValueLedger";
 

@@ -9,7 +9,7 @@ import {
 } from "@/lib/sync";
 import { getStep, type TestNode } from "@test/support/seed/TestProject";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { createTestAdapters, type TestAdapters } from "@test/support/testAdapters";
+import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
 
 export interface SentRequest {
   path: string;

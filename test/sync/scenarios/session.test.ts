@@ -4,7 +4,7 @@ import { selectIsSessionExpired, selectSessionStatus } from "@/store/session/ses
 import { requestSignInCode, signIn, signOut } from "@/store/session/sessionThunks";
 import { syncNow } from "@/store/sync/syncThunks";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { startTestStore } from "@test/support/startTestStore";
+import { startTestStore } from "@test/support/device/startTestStore";
 
 import { listServerResponses, setUpScenarios } from "./scenarioSetup";
 

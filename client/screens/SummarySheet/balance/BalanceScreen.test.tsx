@@ -1,6 +1,6 @@
-import { renderSheet } from "@test/support/renderSheet";
-import { pressButton, typeInInput } from "@test/support/screenActions";
-import { AIRFLOW } from "@test/support/seededDatabase";
+import { renderSheet } from "@test/support/screens/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
+import { AIRFLOW } from "@test/support/device/seededDatabase";
 import { screen } from "@testing-library/react-native";
 
 async function renderBalance(options) {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderSheet } from "@test/support/renderSheet";
+import { renderSheet } from "@test/support/screens/renderSheet";
 
 test.each([
   ["open", "SD-1, Airflow measured: 430, open deficiency"],

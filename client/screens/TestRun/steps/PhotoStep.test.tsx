@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fakeCamera } from "@test/support/jest/fakeExpoCamera";
-import { pressButton } from "@test/support/screenActions";
-import { renderTestRun } from "@test/support/renderTestRun";
+import { pressButton } from "@test/support/screens/screenActions";
+import { renderTestRun } from "@test/support/screens/renderTestRun";
 
 jest.mock("expo-camera", () => jest.requireActual("@test/support/jest/fakeExpoCamera"));
 

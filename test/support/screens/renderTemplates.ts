@@ -1,6 +1,6 @@
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
 
-import type { TestOrganisation } from "./seed/TestOrganisation";
+import type { TestOrganisation } from "../seed/TestOrganisation";
 import { renderSignedIn } from "./renderSignedIn";
 
 type TemplateOptions = Parameters<TestOrganisation["createTemplate"]>[0];

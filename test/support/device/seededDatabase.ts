@@ -13,7 +13,7 @@ import {
 } from "@/lib/database/repositories/syncItemRepository";
 import { upsertServerVersions } from "@/lib/database/repositories/templateRepository";
 
-import { buildNode, buildStep } from "./entityBuilders";
+import { buildNode, buildStep } from "../builders/entityBuilders";
 import { createTestAdapters } from "./testAdapters";
 
 export const PROJECT_ID = "project";

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "./renderApp";
-import { PROJECT_ID } from "./seededDatabase";
-import { seedSheet, SYSTEM_ID, type SheetOptions } from "./sheetSetup";
+import { PROJECT_ID } from "../device/seededDatabase";
+import { seedSheet, SYSTEM_ID, type SheetOptions } from "../device/seedSheet";
 
 export async function renderSheet(options: SheetOptions) {
   const app = await renderApp(await seedSheet(options));

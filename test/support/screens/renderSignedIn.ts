@@ -2,10 +2,10 @@ import { act } from "@testing-library/react-native";
 
 import { startDownload, syncNow } from "@/store/sync/syncThunks";
 
-import type { FakeApiServer } from "../fakes/FakeApiServer";
+import type { FakeApiServer } from "@test/fakes/FakeApiServer";
 import { renderApp } from "./renderApp";
-import { getSession, type TestUser } from "./seed/TestUser";
-import { createTestAdapters } from "./testAdapters";
+import { getSession, type TestUser } from "../seed/TestUser";
+import { createTestAdapters } from "../device/testAdapters";
 
 /** Mounts the app on a new device of user, syncs, and downloads the project if one is given. */
 export async function renderSignedIn(server: FakeApiServer, user: TestUser, projectId?: string) {

@@ -1,6 +1,6 @@
 import type { ResponseContent, Role, Step } from "@/domain/entities";
 
-import { buildNode } from "./entityBuilders";
+import { buildNode } from "../builders/entityBuilders";
 import {
   AIRFLOW,
   buildServerResponse,

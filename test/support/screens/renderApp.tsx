@@ -6,7 +6,7 @@ import { navigationRef } from "@/navigation/navigationRef";
 import type { AppRouteParams } from "@/navigation/routes";
 import type { AppStore } from "@/store/createAppStore";
 
-import { storeTestSession, type TestStoreOptions } from "./startTestStore";
+import { storeTestSession, type TestStoreOptions } from "../device/startTestStore";
 
 /** Mounts the whole app, and resolves once its first screen shows. */
 export async function renderApp<Options extends TestStoreOptions>(options: Options) {

@@ -4,7 +4,7 @@ import type { Role } from "@/domain/entities";
 import { startDownload, syncNow } from "@/store/sync/syncThunks";
 
 import { renderApp } from "./renderApp";
-import { createOutletScenario } from "./outletScenario";
+import { createOutletScenario } from "../device/outletScenario";
 
 export type OutletScenario = Awaited<ReturnType<typeof createOutletScenario>>;
 

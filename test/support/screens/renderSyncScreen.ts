@@ -4,8 +4,8 @@ import type { ResponseEdit } from "@/lib/database";
 import { attachPhoto, saveResponses } from "@/store/openProject/editThunks";
 import { openProject } from "@/store/openProject/loadThunks";
 
-import { FakeApiServer } from "../fakes/FakeApiServer";
-import { getStep, type TestNode } from "./seed/TestProject";
+import { FakeApiServer } from "@test/fakes/FakeApiServer";
+import { getStep, type TestNode } from "../seed/TestProject";
 import { renderSignedIn } from "./renderSignedIn";
 
 /** Shows the Sync tab of a technician who has downloaded a project with the items SD-1 and SD-2. */

@@ -4,8 +4,8 @@ import { createJsonResponse } from "@test/fakes/fakeRoute";
 import type { ReviewPage } from "@/store/review/reviewApi";
 
 import { renderApp } from "./renderApp";
-import { createTestAdapters } from "./testAdapters";
-import { getSession } from "./seed/TestUser";
+import { createTestAdapters } from "../device/testAdapters";
+import { getSession } from "../seed/TestUser";
 
 export const REVIEW_ROUTE = "GET /projects/:id/review";
 
