@@ -7,10 +7,7 @@ import type { IconName } from "./AppIcon";
 import { AppText } from "./AppText";
 import { IconTile } from "./IconTile";
 
-export type MessageAction = Pick<
-  AppButtonProps,
-  "label" | "onPress" | "icon" | "isLoading" | "variant"
->;
+type MessageAction = Pick<AppButtonProps, "label" | "onPress" | "icon" | "isLoading" | "variant">;
 
 interface EmptyListMessageProps {
   icon: IconName;

@@ -3,9 +3,9 @@ import { useColorScheme } from "react-native";
 
 import { palette, type ThemeColors } from "@/constants";
 
-export type AppearanceSetting = "system" | "light" | "dark";
+type AppearanceSetting = "system" | "light" | "dark";
 
-export interface ThemeTokens {
+interface ThemeTokens {
   colors: ThemeColors;
   isDark: boolean;
 }

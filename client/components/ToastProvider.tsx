@@ -29,7 +29,7 @@ const DEFAULT_CLEARANCE = 64;
 
 const TONE_ICONS = { success: "check-circle", info: "info", danger: "alert-circle" } as const;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: keyof typeof TONE_ICONS;
   action?: { label: string; onPress(): void };

@@ -12,7 +12,7 @@ const FALLBACK_ABSOLUTE_LIMIT = 1;
 const MIN_LABEL_DISTANCE = 0.14;
 
 /** Each position is a fraction of the track's width. The design value is at DESIGN_POSITION. */
-export interface GaugeLayout {
+interface GaugeLayout {
   bandStart: number;
   bandEnd: number;
   markerPosition: number | null;

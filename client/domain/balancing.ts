@@ -3,7 +3,7 @@ import Big from "big.js";
 import { MAX_DECIMAL_PLACES } from "./limits";
 import { computePercentOfDesign } from "./tolerance";
 
-export interface Outlet {
+interface Outlet {
   nodeId: string;
   /** The final reading, or the initial one until there is a final one. */
   reading: number | null;

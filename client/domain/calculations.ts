@@ -3,7 +3,7 @@ import Big from "big.js";
 import type { Calculation, CalculationOperation, Step } from "./entities";
 import { MAX_SIGNIFICANT_DIGITS } from "./limits";
 
-export type CalculationViolation = "input_count" | "duplicate_input" | "unavailable_input";
+type CalculationViolation = "input_count" | "duplicate_input" | "unavailable_input";
 
 // The two bounds keep the size of a result constant along a chain of 200 calculated steps.
 const ResultBig = Big();

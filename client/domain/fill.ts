@@ -9,7 +9,7 @@ export interface FillCell {
   hasConflict: boolean;
 }
 
-export interface FillOptions {
+interface FillOptions {
   overwrite: boolean;
   allowsNegative: boolean;
 }

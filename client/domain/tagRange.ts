@@ -1,7 +1,7 @@
 import { MAX_NODES_PER_PROJECT } from "./limits";
 import { formatInteger } from "./countFormat";
 
-export type TagRange = { isValid: true; tags: string[] } | { isValid: false; message: string };
+type TagRange = { isValid: true; tags: string[] } | { isValid: false; message: string };
 
 /** Keeps the digit runs, at the odd indexes of the result. */
 const DIGIT_RUN_PATTERN = /(\d+)/;

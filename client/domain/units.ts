@@ -11,7 +11,7 @@ export type Quantity =
   | "electrical"
   | "other";
 
-export interface UnitGroup {
+interface UnitGroup {
   quantity: Quantity;
   units: readonly string[];
 }

@@ -8,7 +8,7 @@ import type { AppState } from "@/store/types";
 import { useAppDispatch, useAppSelector } from "./useAppStore";
 
 /** "unavailable": the project is not on the device, for example because a sync removed it. */
-export type OpenProjectStatus = "loading" | "ready" | "failed" | "unavailable";
+type OpenProjectStatus = "loading" | "ready" | "failed" | "unavailable";
 
 function selectStatus(state: AppState, projectId: string): OpenProjectStatus {
   if (selectProject(state, projectId)?.download_state !== "downloaded") return "unavailable";

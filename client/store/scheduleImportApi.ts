@@ -17,7 +17,7 @@ export type SchedulePreview = Schemas["SchedulePreview"];
 export type SchedulePreviewGroup = Schemas["SchedulePreviewGroup"];
 export type SchedulePreviewItem = Schemas["SchedulePreviewItem"];
 
-export interface ScheduleRequest {
+interface ScheduleRequest {
   projectId: string;
   uri: string;
   options: ScheduleOptions;

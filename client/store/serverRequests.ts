@@ -10,7 +10,7 @@ import type { AppDispatch, AppThunk } from "./types";
 
 type QueryResult<Data> = { data: Data } | { error: Failure };
 
-export interface ServerCallOptions {
+interface ServerCallOptions {
   /** The project's queued items are pushed first, so that the server acts on current data. */
   projectId?: string;
   /** Brings the device database up to date before the call resolves. */

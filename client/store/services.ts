@@ -4,7 +4,7 @@ import type { AppAdapters, Unsubscribe } from "@/lib/device/adapters";
 import type { SerialTaskQueue } from "./sync/SerialTaskQueue";
 
 /** The resources of the signed-in user. They are not serialisable, so they stay out of the state. */
-export interface UserSession {
+interface UserSession {
   database: UserDatabase;
   token: string;
   syncTasks: SerialTaskQueue;

@@ -23,7 +23,7 @@ const ROUTES: FakeRoutes = {
 };
 
 /** forward() lets the fake handle the request. Throwing makes fetch reject. */
-export type Interceptor = (
+type Interceptor = (
   request: Request,
   forward: () => Promise<Response>,
 ) => Response | Promise<Response>;

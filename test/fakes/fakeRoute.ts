@@ -15,7 +15,7 @@ export interface AuthenticatedRequest extends FakeRequest {
 }
 
 /** A handler returns a Response, the JSON body of a 200, or nothing for a 204. */
-export type FakeRoute =
+type FakeRoute =
   | { access: "public"; handle(request: FakeRequest): unknown }
   | { access: "user" | "author"; handle(request: AuthenticatedRequest): unknown };
 

@@ -22,13 +22,13 @@ export interface FakeProject {
   deficiencyNumbersByResponseId: Map<string, number>;
 }
 
-export interface FakeTemplate {
+interface FakeTemplate {
   orgId: string;
   reply: Schemas["TemplateReply"];
   versions: Schemas["TemplateVersionReply"][];
 }
 
-export interface FakePhoto {
+interface FakePhoto {
   projectId: string;
   content: ArrayBuffer | null;
 }

@@ -6,7 +6,7 @@ import { ApiError, createReplyError } from "./apiError";
 import { runWithTimeout } from "./requestTimeout";
 import type { paths } from "./schema.generated";
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   apiUrl: string;
   fetch: typeof fetch;
   token: string | null;

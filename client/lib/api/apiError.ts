@@ -13,7 +13,7 @@ const API_ERROR_KINDS = [
   // Any other 4xx, or 500.
   "refused",
 ] as const;
-export type ApiErrorKind = (typeof API_ERROR_KINDS)[number];
+type ApiErrorKind = (typeof API_ERROR_KINDS)[number];
 
 /** An error as plain data, which Redux can hold. "local" is a failure on the device itself. */
 export interface Failure {

@@ -27,14 +27,14 @@ export interface FileTransfer {
   signal: AbortSignal;
 }
 
-export interface FileUpload extends FileTransfer {
+interface FileUpload extends FileTransfer {
   /** Sent as the multipart part named "file". */
   uri: string;
   fields: Record<string, string>;
   onProgress?(sentByteCount: number): void;
 }
 
-export interface FileDownload extends FileTransfer {
+interface FileDownload extends FileTransfer {
   /** Receives the whole body before it is stored, and throws to refuse it. */
   validateBody?(bytes: Uint8Array): void;
 }

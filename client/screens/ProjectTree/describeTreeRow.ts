@@ -3,7 +3,7 @@ import { getNodeDescription } from "@/domain/nodeNames";
 import { formatReadingOfDesign } from "@/domain/numberFormat";
 import type { Rollup } from "@/domain/treeRollups";
 
-export interface TreeRowSummary {
+interface TreeRowSummary {
   subtitle: string;
   /** From 0 to 1; null when there is nothing to test. */
   completion: number | null;

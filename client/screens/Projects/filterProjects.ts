@@ -2,7 +2,7 @@ import type { Project, ProjectStatus, WorkType } from "@/domain/entities";
 import { createSearchMatcher } from "@/domain/search";
 import { compareNames } from "@/domain/text";
 
-export interface ProjectFilters {
+interface ProjectFilters {
   searchText: string;
   workType: WorkType | null;
   status: ProjectStatus | null;

@@ -6,7 +6,7 @@ import { formatCount } from "@/domain/countFormat";
 import { formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import type { ReviewRevision } from "@/store/review/reviewApi";
 
-export interface ResponseMark {
+interface ResponseMark {
   label: string;
   tone: Tone;
   icon: IconName;

@@ -1,6 +1,6 @@
 import type { ReviewGroup, ReviewItem, ReviewReading } from "@/store/review/reviewApi";
 
-export interface GroupRowData {
+interface GroupRowData {
   type: "group";
   key: string;
   group: ReviewGroup | null;
@@ -8,7 +8,7 @@ export interface GroupRowData {
   isEmpty: boolean;
 }
 
-export interface ItemRowData {
+interface ItemRowData {
   type: "item";
   key: string;
   item: ReviewItem;

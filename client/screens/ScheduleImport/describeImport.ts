@@ -48,7 +48,7 @@ export function describeTotals(
   });
 }
 
-export interface ValueDescription {
+interface ValueDescription {
   label: string;
   text: string;
   isChanged: boolean;

@@ -6,7 +6,7 @@ const LANDSCAPE_PHONE_MAX_HEIGHT = 500;
 /** The height above the keyboard that each section needs to leave a few rows in view. */
 const MIN_HEIGHTS = { tabs: 620, totals: 470, title: 340 };
 
-export interface VisibleSections {
+interface VisibleSections {
   showsTitle: boolean;
   showsTabs: boolean;
   showsTotals: boolean;

@@ -6,7 +6,7 @@ export type QueueRow = { key: string } & (
   | { type: "refused"; refused: RefusedSyncItem }
 );
 
-export interface QueueCounts {
+interface QueueCounts {
   pendingCount: number;
   conflictCount: number;
   failedCount: number;

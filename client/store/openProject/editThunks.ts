@@ -18,7 +18,7 @@ import type { AppThunk } from "../types";
 import { nodesSaved, responsesSaved } from "./actions";
 import { withOpenProject } from "./loadThunks";
 
-export interface DesignValueEdit {
+interface DesignValueEdit {
   nodeId: string;
   stepKey: string;
   value: number | null;

@@ -5,7 +5,7 @@ import type { AppThunk } from "../types";
 import { withOpenProject } from "./loadThunks";
 import { selectNode, selectNodeVersion, selectTree } from "./selectors";
 
-export interface MissingStep {
+interface MissingStep {
   node: EquipmentNode;
   step: Step;
 }

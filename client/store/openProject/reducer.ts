@@ -30,7 +30,7 @@ import { EMPTY_SHARDED_MAP, getMapValue, setMapValues, type ShardedMap } from ".
 
 export type NodeResponses = ResponsesByStepKey<DisplayedResponse>;
 
-export interface OpenProjectState {
+interface OpenProjectState {
   projectId: string | null;
   status: "loading" | "ready" | "failed";
   /** Rebuilt only by a load. Read a node's design values and progress from `nodes`. */

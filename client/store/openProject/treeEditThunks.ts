@@ -20,7 +20,7 @@ export interface NodeLabel {
   tag: string;
 }
 
-export interface NodeAdditions {
+interface NodeAdditions {
   /** Each parent receives the same children. null is the top level. */
   parentIds: (string | null)[];
   kind: NodeKind;

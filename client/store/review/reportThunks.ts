@@ -10,7 +10,7 @@ import type { AppThunk } from "../types";
 export type ProjectReport = components["schemas"]["ReportReply"];
 export type ReportFormat = ProjectReport["format"];
 
-export interface ReportRequest {
+interface ReportRequest {
   projectId: string;
   format: ReportFormat;
   signal: AbortSignal;

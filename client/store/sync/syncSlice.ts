@@ -5,7 +5,7 @@ import type { SyncNotice, SyncProgress } from "@/lib/sync";
 
 import { sessionStarted } from "../session/sessionSlice";
 
-export interface DownloadAttempt {
+interface DownloadAttempt {
   /** From 0 to 1. */
   progress: number;
   /** Null while the download waits or runs. */

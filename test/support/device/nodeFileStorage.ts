@@ -12,7 +12,7 @@ export const SAMPLE_JPEG = Buffer.from(
   "base64",
 );
 
-export interface NodeFileStorage extends FileStorage {
+interface NodeFileStorage extends FileStorage {
   /** Writes a file to the cache directory, as the camera does, and returns its URI. */
   createCapturedPhoto(bytes?: Uint8Array): string;
   setFreeByteCount(byteCount: number): void;

@@ -6,9 +6,9 @@ import Database from "better-sqlite3";
 import type { DatabaseStorage, SqlConnection, SqlValue } from "@/lib/device/adapters";
 
 /** Called before each statement. An exception that it throws fails the statement. */
-export type StatementHook = (sql: string) => void;
+type StatementHook = (sql: string) => void;
 
-export interface SqliteStorage extends DatabaseStorage {
+interface SqliteStorage extends DatabaseStorage {
   setStatementHook(hook: StatementHook | null): void;
   /** Closes every connection as a killed process would: open transactions roll back. */
   closeConnections(): void;

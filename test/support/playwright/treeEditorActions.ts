@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { selectOption } from "./controlActions";
 
-export interface NodeFormInput {
+interface NodeFormInput {
   kind?: "System" | "Equipment" | "Point";
   name?: string;
   tag?: string;

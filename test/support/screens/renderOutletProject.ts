@@ -6,7 +6,7 @@ import { startDownload, syncNow } from "@/store/sync/syncThunks";
 import { renderApp } from "./renderApp";
 import { createOutletScenario } from "../device/outletScenario";
 
-export type OutletScenario = Awaited<ReturnType<typeof createOutletScenario>>;
+type OutletScenario = Awaited<ReturnType<typeof createOutletScenario>>;
 
 /** Mounts the app with the three-outlet project downloaded. prepare seeds the server first. */
 export async function renderOutletProject(

@@ -22,7 +22,7 @@ const EMPTY_COUNTS: ReviewPage["counts"] = {
   deleted_response_count: 0,
 };
 
-export interface PageOverrides extends Partial<Pick<ReviewPage, "items" | "next_cursor">> {
+interface PageOverrides extends Partial<Pick<ReviewPage, "items" | "next_cursor">> {
   project?: Partial<ReviewPage["project"]>;
   counts?: Partial<ReviewPage["counts"]>;
 }

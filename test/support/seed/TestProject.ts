@@ -15,7 +15,7 @@ export interface TestNode {
   template?: TestTemplate;
 }
 
-export interface NodeOptions {
+interface NodeOptions {
   name: string;
   parent?: TestNode;
   /** Defaults to the kind below the parent's: system, then equipment, then point. */
@@ -26,7 +26,7 @@ export interface NodeOptions {
   designValues?: Record<string, number>;
 }
 
-export interface ResponseOptions extends Partial<ResponseContent> {
+interface ResponseOptions extends Partial<ResponseContent> {
   node: TestNode;
   stepLabel: string;
 }

@@ -1,6 +1,6 @@
 import { waitUntil } from "../waitUntil";
 
-export interface MailMessage {
+interface MailMessage {
   id: string;
   subject: string;
   text: string;

@@ -21,7 +21,7 @@ import { TestOrganisation } from "../seed/TestOrganisation";
 import { Mailbox } from "./Mailbox";
 import { ServerProcess } from "./ServerProcess";
 
-export interface TestServerOptions {
+interface TestServerOptions {
   workerCount?: number;
   /** PLENUM_* variables that replace the defaults. */
   settings?: ServerSettings;

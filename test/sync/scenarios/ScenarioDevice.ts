@@ -11,17 +11,14 @@ import { getStep, type TestNode } from "@test/support/seed/TestProject";
 import type { TestUser } from "@test/support/seed/TestUser";
 import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
 
-export interface SentRequest {
+interface SentRequest {
   path: string;
   /** The items of a push; empty for any other request. */
   items: { id: string; payload: Record<string, unknown> }[];
 }
 
 /** forward sends the request to the server, with any change made to its items. */
-export type Interceptor = (
-  request: SentRequest,
-  forward: () => Promise<Response>,
-) => Promise<Response>;
+type Interceptor = (request: SentRequest, forward: () => Promise<Response>) => Promise<Response>;
 
 /** The app's database and sync code for one user and project, with a controllable network. */
 export class ScenarioDevice {

@@ -6,7 +6,7 @@ import type { FillPreview } from "@/store/summarySheet/fillThunks";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 import { formatCount } from "@/domain/countFormat";
 
-export interface FillDescription {
+interface FillDescription {
   title: string;
   detail: string;
 }

@@ -14,7 +14,7 @@ import {
 
 import { formatCount } from "@/domain/countFormat";
 
-export interface FillActions {
+interface FillActions {
   isBusy: boolean;
   canUndo: boolean;
   /** Resolves to false, after showing the error, if nothing was written. */

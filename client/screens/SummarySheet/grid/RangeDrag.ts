@@ -6,7 +6,7 @@ const FRAME_INTERVAL_MS = 16;
 const SCROLL_RATE = 0.3;
 const MAX_SCROLL_STEP = 36;
 
-export interface DragStart {
+interface DragStart {
   /** The finger's position from the top of the scrolling rows' viewport. */
   viewportY: number;
   /** The same position in the window. Later events use it, since the dragged handle moves. */

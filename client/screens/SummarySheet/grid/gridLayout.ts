@@ -2,7 +2,7 @@ import { controlSizes } from "@/constants";
 import type { Step } from "@/domain/entities";
 import type { ValueColumn, ValueField } from "@/store/summarySheet/cells";
 
-export type ColumnField = ValueField | "comparison";
+type ColumnField = ValueField | "comparison";
 
 export interface GridColumn {
   id: string;
@@ -31,7 +31,7 @@ export interface GridLayout {
   headerHeight: number;
 }
 
-export interface GroupRange {
+interface GroupRange {
   firstIndex: number;
   lastIndex: number;
 }

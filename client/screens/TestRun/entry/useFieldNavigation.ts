@@ -7,7 +7,7 @@ import { selectNodeResponses } from "@/store/openProject/selectors";
 
 import { findAdjacentField, getFieldOrdinal, type FieldPosition } from "./fieldOrder";
 
-export interface FieldHandle {
+interface FieldHandle {
   focus(): void;
   toggleSign?(): void;
 }
