@@ -120,10 +120,6 @@ export class ScenarioDevice {
 
 export const dropConnection = () => Promise.reject(new TypeError("Network request failed"));
 
-export async function replyWithError(status: number, code: string): Promise<Response> {
-  return Response.json({ error: { code, message: "", details: {} } }, { status });
-}
-
 /** Makes the server refuse the pushed items that match, by invalidating them in transit. */
 export function invalidateItems(
   matches: (payload: Record<string, unknown>) => boolean,

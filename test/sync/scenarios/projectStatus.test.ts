@@ -61,16 +61,31 @@ describe("notices", () => {
 });
 
 describe("after unassignment", () => {
-  test("a sync hands in the readings, removes the project and tells the server", async () => {
+  async function syncAfterUnassignment() {
     const { project, item, device } = await createProjectOnDevice();
     await device.enterValue(item, 450);
     await project.assign([]);
-
     await device.sync();
+    return { project, device };
+  }
 
+  test("a sync pushes the unsynced readings", async () => {
+    const { project } = await syncAfterUnassignment();
     expect(await listServerResponses(project)).toMatchObject([{ value_num: 450 }]);
+  });
+
+  test("a sync removes the project from the device", async () => {
+    const { device } = await syncAfterUnassignment();
     expect(await device.getProject()).toBeNull();
+  });
+
+  test("a sync releases the download on the server", async () => {
+    const { project, device } = await syncAfterUnassignment();
     expect(device.requests.at(-1)?.path).toContain(`/projects/${project.id}/downloads/`);
+  });
+
+  test("the removal is announced", async () => {
+    const { device } = await syncAfterUnassignment();
     expect(device.notices).toMatchObject([{ kind: "removed" }]);
   });
 

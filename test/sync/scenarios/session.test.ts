@@ -3,7 +3,7 @@ import { selectUnsyncedCount } from "@/store/projects/projectsSlice";
 import { selectIsSessionExpired, selectSessionStatus } from "@/store/session/sessionSlice";
 import { requestSignInCode, signIn, signOut } from "@/store/session/sessionThunks";
 import { syncNow } from "@/store/sync/syncThunks";
-import type { TestUser } from "@test/support/seed/TestUser";
+import { getSession, type TestUser } from "@test/support/seed/TestUser";
 import { startTestStore } from "@test/support/device/startTestStore";
 
 import { listServerResponses, setUpScenarios } from "./scenarioSetup";
@@ -15,8 +15,8 @@ async function startWithReadings(itemCount: number) {
   const user = await shared.organisation.createUser();
   const { project, items, device } = await createProjectOnDevice({ itemCount, user });
   for (const item of items) await device.enterValue(item, 450);
-  const { token, api, ...account } = user;
-  const store = await startTestStore({ adapters: device.adapters, session: { token, account } });
+
+  const store = await startTestStore({ adapters: device.adapters, session: getSession(user) });
   return { user, project, items, device, store };
 }
 
