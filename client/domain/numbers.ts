@@ -26,6 +26,7 @@ export const NUMBER_VIOLATION_MESSAGES: Record<NumberViolation, string> = {
 
 const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const GROUPED_THOUSAND_PATTERN = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
+const ZERO = new Big(0);
 const DERIVED_DECIMAL_PLACES = 2;
 const DERIVED_SIGNIFICANT_DIGITS = 3;
 
@@ -36,7 +37,7 @@ export function findDecimalViolation(value: Big, allowsNegative: boolean): Numbe
   if (Math.max(value.c.length, integerDigitCount) > MAX_SIGNIFICANT_DIGITS) {
     return "too_many_digits";
   }
-  return !allowsNegative && value.lt(0) ? "negative" : null;
+  return !allowsNegative && value.lt(ZERO) ? "negative" : null;
 }
 
 export function findNumberViolation(
@@ -44,6 +45,8 @@ export function findNumberViolation(
   allowsNegative: boolean,
 ): NumberViolation | null {
   if (!Number.isFinite(value)) return "not_finite";
+  // A small integer breaks no rule, and most readings are one.
+  if (value >= 0 && value < 1e9 && Number.isInteger(value)) return null;
   return findDecimalViolation(new Big(value), allowsNegative);
 }
 

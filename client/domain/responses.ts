@@ -22,6 +22,7 @@ type ValidatedStep = Pick<Step, "input" | "unit" | "choices">;
 
 const NUMBER_FIELDS = ["value_num", "initial_num"] as const;
 const TEXT_FIELDS = ["value_text", "na_reason", "note", "deficiency_description"] as const;
+const SCALAR_FIELDS = [...NUMBER_FIELDS, ...TEXT_FIELDS, "na", "deficiency_status"] as const;
 
 /** Deterministic, so that two devices that answer the same step offline edit one response. */
 export function computeResponseId(nodeId: string, stepKey: string): string {
@@ -44,17 +45,19 @@ export function pickResponseContent(response: ResponseContent): ResponseContent 
 }
 
 export function isContentEqual(left: ResponseContent, right: ResponseContent): boolean {
-  return JSON.stringify(pickResponseContent(left)) === JSON.stringify(pickResponseContent(right));
+  return (
+    SCALAR_FIELDS.every((field) => left[field] === right[field]) &&
+    left.photo_ids.join() === right.photo_ids.join()
+  );
 }
 
-export function sanitiseResponseContent(content: ResponseContent): ResponseContent {
-  return {
-    ...pickResponseContent(content),
-    value_text: content.value_text === null ? null : sanitiseText(content.value_text),
-    na_reason: sanitiseText(content.na_reason),
-    note: sanitiseText(content.note),
-    deficiency_description: sanitiseText(content.deficiency_description),
-  };
+export function sanitiseResponseContent(response: ResponseContent): ResponseContent {
+  const content = pickResponseContent(response);
+  for (const field of TEXT_FIELDS) {
+    const text = content[field];
+    if (text) content[field] = sanitiseText(text);
+  }
+  return content;
 }
 
 function findValueViolation(
@@ -66,7 +69,7 @@ function findValueViolation(
     const isTick = step.input === "check" && field === "value_num" && value === 1;
     if (value === null || isTick) continue;
     if (step.input !== "number") return { field, code: "wrong_input_type" };
-    const code = findNumberViolation(value, allowsNegative(step.unit));
+    const code = findNumberViolation(value, value >= 0 || allowsNegative(step.unit));
     if (code) return { field, code };
   }
   if (content.value_text === null || step.input === "text") return null;

@@ -24,9 +24,22 @@ PercentBig.RM = Big.roundHalfUp;
 
 const HUNDRED = new PercentBig(100);
 
-/** designValue must not be 0. */
-export function divideToPercent(measuredValue: Big | number, designValue: Big | number): Big {
-  return new PercentBig(measuredValue).times(HUNDRED).div(designValue);
+// Below MAX_ESTIMATED_TENTHS, floating-point division errs by less than a tenth of TIE_MARGIN.
+const MAX_ESTIMATED_TENTHS = 1e8;
+const TIE_MARGIN = 1e-6;
+
+/**
+ * designValue must not be 0. Decimal division is slow, so it runs only where the floating-point
+ * quotient is close enough to a tie to round the other way.
+ */
+export function divideToPercent(measuredValue: Big | number, designValue: Big | number): number {
+  if (typeof measuredValue === "number" && typeof designValue === "number") {
+    const tenths = (measuredValue * 1000) / designValue;
+    const roundedTenths = Math.round(tenths);
+    const isNearTie = Math.abs(tenths - roundedTenths) > 0.5 - TIE_MARGIN;
+    if (!isNearTie && Math.abs(tenths) < MAX_ESTIMATED_TENTHS) return roundedTenths / 10 || 0;
+  }
+  return convertToNumber(new PercentBig(measuredValue).times(HUNDRED).div(designValue));
 }
 
 /** Null when either value is missing or designValue is 0. */
@@ -35,7 +48,7 @@ export function computePercentOfDesign(
   designValue: number | null,
 ): number | null {
   if (measuredValue === null || designValue === null || designValue === 0) return null;
-  return convertToNumber(divideToPercent(measuredValue, designValue));
+  return divideToPercent(measuredValue, designValue);
 }
 
 export function getDesignValue(
@@ -91,8 +104,9 @@ export function evaluateReading(
     evaluation.verdict = judgeDeviation(evaluation.difference, tolerance);
   } else if (designValue !== 0) {
     const percent = divideToPercent(reading, designValue);
-    evaluation.percentOfDesign = convertToNumber(percent);
-    evaluation.verdict = judgeDeviation(percent.minus(HUNDRED).toNumber(), tolerance);
+    evaluation.percentOfDesign = percent;
+    // percent has one decimal, so the subtraction is exact in whole tenths.
+    evaluation.verdict = judgeDeviation((Math.round(percent * 10) - 1000) / 10, tolerance);
   }
   return evaluation;
 }

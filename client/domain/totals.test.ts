@@ -1,4 +1,4 @@
-import { buildStep } from "@test/support/entityBuilders";
+import { buildStep } from "@test/support/builders/entityBuilders";
 import totalsVectors from "@test/vectors/totals.json";
 import fc from "fast-check";
 
@@ -38,6 +38,15 @@ test("the average percent is the mean of the rows' percents", () => {
     buildReading({ measured: 300, design: 300 }),
   ];
   expect(computeStepTotals(AIRFLOW, sumReadings(readings)).comparison.average).toBe(75);
+});
+
+test.each([
+  [[0.1, 0.2], 0.3],
+  [[999_999_999.999999, -999_999_999], 0.999999],
+  [[123_456_789_012.345, -123_456_789_012], 0.345],
+])("the sum of %j is exactly %d", (values, expected) => {
+  const sums = sumReadings(values.map((measured) => buildReading({ measured, design: null })));
+  expect(computeStepTotals(AIRFLOW, sums).measured.sum).toBe(expected);
 });
 
 test("replaceReading gives the same totals as summing again", () => {

@@ -12,7 +12,7 @@ export interface StepReading extends ReadingEvaluation {
 
 interface ColumnSum {
   valueCount: number;
-  sum: Big;
+  millionths: bigint;
 }
 
 /** Exact running sums of one step over several items, so that a change is applied in O(1). */
@@ -41,7 +41,7 @@ export interface StepTotals {
   comparison: ColumnTotals;
 }
 
-const EMPTY_COLUMN_SUM: ColumnSum = { valueCount: 0, sum: new Big(0) };
+const EMPTY_COLUMN_SUM: ColumnSum = { valueCount: 0, millionths: 0n };
 
 export const EMPTY_STEP_SUMS: StepSums = {
   rowCount: 0,
@@ -51,22 +51,35 @@ export const EMPTY_STEP_SUMS: StepSums = {
   comparison: EMPTY_COLUMN_SUM,
 };
 
+/** Below this, a value's millionths are an integer that floating point represents exactly. */
+const MAX_FLOAT_SCALED_VALUE = 1e9;
+
+/** Exact, because a value has at most 6 decimals. Integers add much faster than Big does. */
+function convertToMillionths(value: number): bigint {
+  const isSmall = Math.abs(value) < MAX_FLOAT_SCALED_VALUE;
+  return BigInt(isSmall ? Math.round(value * 1e6) : new Big(value).times(1e6).toFixed(0));
+}
+
+function getSum({ millionths }: ColumnSum): Big {
+  return new Big(`${millionths}e-6`);
+}
+
 function replaceValue(
   column: ColumnSum,
   previous: number | null = null,
   next: number | null = null,
 ): ColumnSum {
   if (previous === next) return column;
-  let { valueCount, sum } = column;
+  let { valueCount, millionths } = column;
   if (previous !== null) {
     valueCount -= 1;
-    sum = sum.minus(previous);
+    millionths -= convertToMillionths(previous);
   }
   if (next !== null) {
     valueCount += 1;
-    sum = sum.plus(next);
+    millionths += convertToMillionths(next);
   }
-  return { valueCount, sum };
+  return { valueCount, millionths };
 }
 
 /** Null stands for a row that is N/A, or that is not part of the sums. */
@@ -88,8 +101,10 @@ export function replaceReading(
   };
 }
 
-function computeColumnTotals({ valueCount, sum }: ColumnSum, unit: string): ColumnTotals {
+function computeColumnTotals(column: ColumnSum, unit: string): ColumnTotals {
+  const { valueCount } = column;
   if (valueCount === 0) return { valueCount, sum: null, average: null };
+  const sum = getSum(column);
   return {
     valueCount,
     sum: isSummable(unit) ? convertToNumber(sum) : null,
@@ -98,12 +113,13 @@ function computeColumnTotals({ valueCount, sum }: ColumnSum, unit: string): Colu
 }
 
 function computePercentTotals({ rowCount, design, measured, comparison }: StepSums): ColumnTotals {
-  const { valueCount, sum } = comparison;
+  const { valueCount } = comparison;
+  const sum = getSum(comparison);
   const isEveryRowPaired = design.valueCount === rowCount && measured.valueCount === rowCount;
-  const hasTotalPercent = isEveryRowPaired && !design.sum.eq(0);
+  const hasTotalPercent = isEveryRowPaired && design.millionths !== 0n;
   return {
     valueCount,
-    sum: hasTotalPercent ? convertToNumber(divideToPercent(measured.sum, design.sum)) : null,
+    sum: hasTotalPercent ? divideToPercent(getSum(measured), getSum(design)) : null,
     average: valueCount > 0 ? convertToNumber(sum.div(valueCount).round(1, Big.roundHalfUp)) : null,
   };
 }

@@ -3,31 +3,30 @@
 
 const SHARD_COUNT = 64;
 
-type Shard<Value> = Record<string, Value | undefined>;
+type Shard<Value> = Map<string, Value | undefined>;
 export type ShardedMap<Value> = readonly (Shard<Value> | undefined)[];
 
 export const EMPTY_SHARDED_MAP: ShardedMap<never> = [];
 
 /** Keys are UUIDs, whose last two hexadecimal digits are evenly distributed. */
 function getShardIndex(key: string): number {
-  return Math.abs(parseInt(key.slice(-2), 16) || 0) % SHARD_COUNT;
+  return (key.charCodeAt(key.length - 2) * 11 + key.charCodeAt(key.length - 1) || 0) % SHARD_COUNT;
 }
 
 export function getMapValue<Value>(map: ShardedMap<Value>, key: string): Value | undefined {
-  return map[getShardIndex(key)]?.[key];
+  return map[getShardIndex(key)]?.get(key);
 }
 
 export function setMapValues<Value>(
   map: ShardedMap<Value>,
-  entries: readonly (readonly [string, Value | undefined])[],
+  entries: Iterable<readonly [string, Value | undefined]>,
 ): ShardedMap<Value> {
   const shards = [...map];
   for (const [key, value] of entries) {
     const index = getShardIndex(key);
     const isCopied = shards[index] !== map[index];
-    const shard = (isCopied && shards[index]) || { ...map[index] };
-    shard[key] = value;
-    shards[index] = shard;
+    const shard = (isCopied && shards[index]) || new Map(map[index]);
+    shards[index] = shard.set(key, value);
   }
   return shards;
 }
@@ -39,8 +38,12 @@ export function getChangedKeys<Value>(left: ShardedMap<Value>, right: ShardedMap
     const leftShard = left[index];
     const rightShard = right[index];
     if (leftShard === rightShard) continue;
-    const keys = Object.keys({ ...leftShard, ...rightShard });
-    changedKeys.push(...keys.filter((key) => leftShard?.[key] !== rightShard?.[key]));
+    rightShard?.forEach((value, key) => {
+      if (leftShard?.get(key) !== value) changedKeys.push(key);
+    });
+    leftShard?.forEach((value, key) => {
+      if (value !== undefined && !rightShard?.has(key)) changedKeys.push(key);
+    });
   }
   return changedKeys;
 }
