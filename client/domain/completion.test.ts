@@ -1,7 +1,13 @@
-import { buildContent, buildStep } from "@test/support/entityBuilders";
+import { buildContent, buildStep } from "@test/support/builders/entityBuilders";
 import completionVectors from "@test/vectors/completion.json";
+import fc from "fast-check";
 
-import { computeItemProgress, findMissingSteps } from "./completion";
+import {
+  computeItemProgress,
+  findMissingSteps,
+  listAffectedSteps,
+  updateItemProgress,
+} from "./completion";
 
 test.each(completionVectors)("completion: $name", ({ items, progress }) => {
   const steps = items.map(({ step }, index) => buildStep({ ...step, step_key: String(index) }));
@@ -46,4 +52,47 @@ test("findMissingSteps lists only open required steps", () => {
     buildStep({ step_key: "open", required: true }),
   ];
   expect(findMissingSteps(steps, { answered: buildContent({ value_num: 1 }) })).toEqual([steps[2]]);
+});
+
+test("updateItemProgress equals computeItemProgress after any edit", () => {
+  const judged = { design_source: "per_equipment", tolerance_pct: 10 };
+  const sumOf = (...input_keys) => ({
+    input: "calculated",
+    calculation: { operation: "sum", input_keys, factor: 1 },
+  });
+  const steps = [
+    buildStep({ step_key: "left", required: true }),
+    buildStep({ step_key: "right" }),
+    buildStep({ step_key: "subtotal", ...sumOf("left", "right") }),
+    buildStep({ step_key: "amps", ...judged }),
+    buildStep({ step_key: "total", ...judged, ...sumOf("subtotal", "amps") }),
+    buildStep({ step_key: "check", input: "check", required: true }),
+    buildStep({ step_key: "volts" }),
+  ];
+  const stepKey = fc.constantFrom(...steps.map((step) => step.step_key));
+  const content = fc.record({
+    value_num: fc.constantFrom(null, 1, 1, 2),
+    na: fc.constantFrom(false, false, true),
+    deficiency_status: fc.constantFrom(null, "open"),
+  });
+  const contents = fc.dictionary(stepKey, content.map(buildContent));
+  const designs = fc.dictionary(stepKey, fc.constantFrom(1, 3));
+
+  fc.assert(
+    fc.property(
+      contents,
+      contents,
+      designs,
+      designs,
+      (before, changes, oldDesign, designValues) => {
+        const responses = { ...before, ...changes };
+        const affectedSteps = listAffectedSteps(steps, new Set(Object.keys(changes)));
+        const edit = { steps: affectedSteps, previousResponses: before, responses, designValues };
+        expect(updateItemProgress(computeItemProgress(steps, before, oldDesign), edit)).toEqual(
+          computeItemProgress(steps, responses, designValues),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
 });

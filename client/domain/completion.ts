@@ -80,15 +80,46 @@ export function evaluateSteps(
   return evaluations;
 }
 
-function findPrimaryReading(
+type AnswerCounts = Omit<ItemProgress, "flaggedCount" | "isComplete" | "primaryReading">;
+
+function countAnswers(steps: readonly Step[], responses: ResponsesByStepKey): AnswerCounts {
+  const counts = {
+    stepCount: 0,
+    answeredCount: 0,
+    missingRequiredCount: 0,
+    openDeficiencyCount: 0,
+  };
+  for (const step of steps) {
+    const response = responses[step.step_key];
+    if (step.input !== "calculated") counts.stepCount += 1;
+    if (isStepAnswered(step, response)) counts.answeredCount += 1;
+    else if (isStepMissing(step, response)) counts.missingRequiredCount += 1;
+    if (response?.deficiency_status === "open") counts.openDeficiencyCount += 1;
+  }
+  return counts;
+}
+
+function buildProgress(
+  counts: AnswerCounts,
   steps: readonly Step[],
   evaluations: EvaluationsByStepKey,
-): ItemProgress["primaryReading"] {
+): ItemProgress {
+  const flaggedSteps = steps.filter(
+    (step) => evaluations[step.step_key]?.verdict === "out_of_tolerance",
+  );
   const primaryStep =
-    steps.find((step) => evaluations[step.step_key]?.verdict === "out_of_tolerance") ??
+    flaggedSteps[0] ??
     steps.find((step) => typeof evaluations[step.step_key]?.designValue === "number");
   const evaluation = primaryStep && evaluations[primaryStep.step_key];
-  return evaluation ? { ...evaluation, unit: primaryStep.unit } : null;
+  return {
+    stepCount: counts.stepCount,
+    answeredCount: counts.answeredCount,
+    missingRequiredCount: counts.missingRequiredCount,
+    flaggedCount: flaggedSteps.length,
+    openDeficiencyCount: counts.openDeficiencyCount,
+    isComplete: counts.missingRequiredCount === 0 && counts.answeredCount > 0,
+    primaryReading: evaluation ? { ...evaluation, unit: primaryStep.unit } : null,
+  };
 }
 
 export function computeItemProgress(
@@ -97,23 +128,40 @@ export function computeItemProgress(
   designValues: DesignValues,
 ): ItemProgress {
   const evaluations = evaluateSteps(steps, responses, designValues);
-  const progress: ItemProgress = {
-    stepCount: 0,
-    answeredCount: 0,
-    missingRequiredCount: 0,
-    flaggedCount: 0,
-    openDeficiencyCount: 0,
-    isComplete: false,
-    primaryReading: findPrimaryReading(steps, evaluations),
-  };
-  for (const step of steps) {
-    const response = responses[step.step_key];
-    if (step.input !== "calculated") progress.stepCount += 1;
-    if (isStepAnswered(step, response)) progress.answeredCount += 1;
-    else if (isStepMissing(step, response)) progress.missingRequiredCount += 1;
-    if (evaluations[step.step_key]?.verdict === "out_of_tolerance") progress.flaggedCount += 1;
-    if (response?.deficiency_status === "open") progress.openDeficiencyCount += 1;
+  return buildProgress(countAnswers(steps, responses), steps, evaluations);
+}
+
+/** The edited steps, those that can be flagged, and the inputs of either, in display order. */
+export function listAffectedSteps(
+  steps: readonly Step[],
+  editedStepKeys: ReadonlySet<string>,
+): Step[] {
+  const stepKeys = new Set(editedStepKeys);
+  // A calculation's inputs precede it, so one pass in reverse also finds the indirect inputs.
+  for (const step of [...steps].reverse()) {
+    if (step.design_source !== "none") stepKeys.add(step.step_key);
+    if (!stepKeys.has(step.step_key)) continue;
+    step.calculation?.input_keys.forEach((inputKey) => stepKeys.add(inputKey));
   }
-  progress.isComplete = progress.missingRequiredCount === 0 && progress.answeredCount > 0;
-  return progress;
+  return steps.filter((step) => stepKeys.has(step.step_key));
+}
+
+export interface ItemEdit {
+  /** The result of listAffectedSteps. No other step's response is read. */
+  steps: readonly Step[];
+  previousResponses: ResponsesByStepKey;
+  responses: ResponsesByStepKey;
+  designValues: DesignValues;
+}
+
+/** Equals computeItemProgress after the edit, given that progress did before it. */
+export function updateItemProgress(progress: ItemProgress, edit: ItemEdit): ItemProgress {
+  const { steps, previousResponses, responses, designValues } = edit;
+  const previous = countAnswers(steps, previousResponses);
+  const counts = countAnswers(steps, responses);
+  counts.stepCount = progress.stepCount;
+  counts.answeredCount += progress.answeredCount - previous.answeredCount;
+  counts.missingRequiredCount += progress.missingRequiredCount - previous.missingRequiredCount;
+  counts.openDeficiencyCount += progress.openDeficiencyCount - previous.openDeficiencyCount;
+  return buildProgress(counts, steps, evaluateSteps(steps, responses, designValues));
 }

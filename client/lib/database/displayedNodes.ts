@@ -2,17 +2,18 @@ import type { DesignValues, EquipmentNode } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import { selectNodeCopies } from "./repositories/nodeRepository";
-import { selectProgress } from "./repositories/progressRepository";
 import { selectConflictNodeIds, selectSyncItems } from "./repositories/syncItemRepository";
-import type { DisplayedNode, NodeChange, NodePatch } from "./types";
+import type { DisplayedNode, NodeChange, NodePatch, NodeSyncItem, ProgressByNodeId } from "./types";
 
 export type NodesById = Map<string, EquipmentNode>;
 
 function patchDesignValues(values: DesignValues, patch: NodePatch["design_values"]): DesignValues {
-  const entries = Object.entries({ ...values, ...patch });
-  return Object.fromEntries(
-    entries.filter((entry): entry is [string, number] => entry[1] !== null),
-  );
+  const patchedValues = { ...values };
+  for (const [stepKey, value] of Object.entries(patch ?? {})) {
+    if (value === null) delete patchedValues[stepKey];
+    else patchedValues[stepKey] = value;
+  }
+  return patchedValues;
 }
 
 function isWithinSubtree(nodes: NodesById, nodeId: string | null, rootId: string): boolean {
@@ -46,6 +47,17 @@ export function applyNodeChange(nodes: NodesById, nodeId: string, change: NodeCh
   }
 }
 
+/** Applies the queued tree edits, which are in sequence order, to the server copies. */
+export function overlayNodeItems(
+  copies: readonly EquipmentNode[],
+  items: readonly NodeSyncItem[],
+): NodesById {
+  const nodes: NodesById = new Map();
+  for (const copy of copies) nodes.set(copy.id, copy);
+  for (const item of items) applyNodeChange(nodes, item.node_id, item.payload);
+  return nodes;
+}
+
 /** The server copies, deleted ones included, with the queued tree edits applied. */
 export async function readNodes(
   sql: SqlConnection,
@@ -53,20 +65,15 @@ export async function readNodes(
   nodeIds?: readonly string[],
 ): Promise<NodesById> {
   const copies = await selectNodeCopies(sql, projectId, nodeIds);
-  const nodes: NodesById = new Map(copies.map((copy) => [copy.id, copy]));
-  for (const item of await selectSyncItems(sql, "node", projectId, nodeIds)) {
-    applyNodeChange(nodes, item.node_id, item.payload);
-  }
-  return nodes;
+  return overlayNodeItems(copies, await selectSyncItems(sql, "node", projectId, nodeIds));
 }
 
 export async function toDisplayedNodes(
   sql: SqlConnection,
   projectId: string,
   nodes: readonly EquipmentNode[],
+  progressByNodeId: ProgressByNodeId,
 ): Promise<DisplayedNode[]> {
-  const nodeIds = nodes.map((node) => node.id);
-  const progressByNodeId = await selectProgress(sql, projectId, nodeIds);
   const conflictNodeIds = new Set(await selectConflictNodeIds(sql, projectId));
   return nodes.map((node) => ({
     id: node.id,

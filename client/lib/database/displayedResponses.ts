@@ -42,20 +42,31 @@ export function overlayResponseItem(
   return response;
 }
 
-/** The result has an entry for each of nodeIds. */
+/** The result has an entry for each of nodeIds. items are in sequence order. */
+export function displayResponses(
+  nodeIds: readonly string[],
+  records: readonly ResponseRecord[],
+  items: readonly ResponseSyncItem[],
+): ResponsesByNodeId {
+  const responsesByNodeId: ResponsesByNodeId = {};
+  for (const nodeId of nodeIds) responsesByNodeId[nodeId] = {};
+  for (const record of records) {
+    (responsesByNodeId[record.node_id] ??= {})[record.step_key] = displayResponseRecord(record);
+  }
+  for (const item of items) overlayResponseItem(responsesByNodeId, item);
+  return responsesByNodeId;
+}
+
+/** The result has an entry for each of nodeIds. Without stepKeys, it covers every step. */
 export async function readResponses(
   sql: SqlConnection,
   projectId: string,
   nodeIds: readonly string[],
+  stepKeys?: readonly string[],
 ): Promise<ResponsesByNodeId> {
-  const responsesByNodeId: ResponsesByNodeId = Object.fromEntries(nodeIds.map((id) => [id, {}]));
-  for (const record of await selectResponseRecords(sql, projectId, nodeIds)) {
-    (responsesByNodeId[record.node_id] ??= {})[record.step_key] = displayResponseRecord(record);
-  }
-  for (const item of await selectSyncItems(sql, "response", projectId, nodeIds)) {
-    overlayResponseItem(responsesByNodeId, item);
-  }
-  return responsesByNodeId;
+  const records = await selectResponseRecords(sql, projectId, nodeIds, stepKeys);
+  const items = await selectSyncItems(sql, "response", projectId, nodeIds, stepKeys);
+  return displayResponses(nodeIds, records, items);
 }
 
 export function flattenResponses(responsesByNodeId: ResponsesByNodeId): DisplayedResponse[] {

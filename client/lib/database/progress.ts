@@ -11,7 +11,7 @@ import {
   upsertProgress,
 } from "./repositories/progressRepository";
 import { selectPinnedVersions } from "./repositories/templateRepository";
-import type { ProgressByNodeId, ResponsesByNodeId, TemplateVersionsByTemplateId } from "./types";
+import type { TemplateVersionsByTemplateId } from "./types";
 
 /** Bounds the number of responses in memory while a whole project is recomputed. */
 const NODE_CHUNK_SIZE = 500;
@@ -21,38 +21,43 @@ async function writeProgress(
   projectId: string,
   nodes: readonly EquipmentNode[],
   versions: TemplateVersionsByTemplateId,
-  responsesByNodeId: ResponsesByNodeId,
-): Promise<ProgressByNodeId> {
-  const entries = nodes.map(({ id, template_id, design_values }): [string, ItemProgress] => {
-    const steps = versions[template_id ?? ""]?.steps ?? [];
-    return [id, computeItemProgress(steps, responsesByNodeId[id] ?? {}, design_values)];
-  });
-  await upsertProgress(sql, projectId, entries);
-  return Object.fromEntries(entries);
+): Promise<void> {
+  for (let start = 0; start < nodes.length; start += NODE_CHUNK_SIZE) {
+    const chunk = nodes.slice(start, start + NODE_CHUNK_SIZE);
+    const responsesByNodeId = await readResponses(
+      sql,
+      projectId,
+      chunk.map((node) => node.id),
+    );
+    const entries = chunk.map(({ id, template_id, design_values }): [string, ItemProgress] => {
+      const steps = versions[template_id ?? ""]?.steps ?? [];
+      return [id, computeItemProgress(steps, responsesByNodeId[id] ?? {}, design_values)];
+    });
+    await upsertProgress(sql, projectId, entries);
+  }
 }
 
 /**
- * Recomputes the progress of the nodes in responsesByNodeId after their responses or design values
+ * Recomputes the progress of the items among nodeIds after their responses or design values
  * changed. Its cost does not depend on the size of the project.
  */
-export async function refreshItemProgress(
-  sql: SqlConnection,
-  projectId: string,
-  responsesByNodeId: ResponsesByNodeId,
-): Promise<ProgressByNodeId> {
-  const itemIds = await selectProgressNodeIds(sql, projectId, Object.keys(responsesByNodeId));
-  const nodes = await readNodes(sql, projectId, itemIds);
-  const versions = await selectPinnedVersions(sql, projectId);
-  return writeProgress(sql, projectId, [...nodes.values()], versions, responsesByNodeId);
-}
-
 export async function refreshNodeProgress(
   sql: SqlConnection,
   projectId: string,
   nodeIds: readonly string[],
 ): Promise<void> {
   if (nodeIds.length === 0) return;
-  await refreshItemProgress(sql, projectId, await readResponses(sql, projectId, nodeIds));
+  const nodes = await readNodes(
+    sql,
+    projectId,
+    await selectProgressNodeIds(sql, projectId, nodeIds),
+  );
+  await writeProgress(
+    sql,
+    projectId,
+    [...nodes.values()],
+    await selectPinnedVersions(sql, projectId),
+  );
 }
 
 /**
@@ -76,10 +81,5 @@ export async function refreshTreeProgress(
   await deleteProgress(sql, projectId, obsoleteIds);
 
   const staleItems = items.filter((node) => !storedIds.has(node.id) || isChanged(node));
-  for (let start = 0; start < staleItems.length; start += NODE_CHUNK_SIZE) {
-    const chunk = staleItems.slice(start, start + NODE_CHUNK_SIZE);
-    const chunkIds = chunk.map((node) => node.id);
-    const responsesByNodeId = await readResponses(sql, projectId, chunkIds);
-    await writeProgress(sql, projectId, chunk, versions, responsesByNodeId);
-  }
+  await writeProgress(sql, projectId, staleItems, versions);
 }

@@ -5,6 +5,7 @@ import type { SqlConnection } from "@/lib/device/adapters";
 
 import { readNodes, toDisplayedNodes } from "./displayedNodes";
 import { flattenResponses, readResponses } from "./displayedResponses";
+import { selectProgress } from "./repositories/progressRepository";
 import { selectProject, selectProjects } from "./repositories/projectRepository";
 import { selectDeficiencyNodeIds } from "./repositories/responseRepository";
 import { selectCatalogue, selectPinnedVersions } from "./repositories/templateRepository";
@@ -35,7 +36,7 @@ export function getProjectTree(database: UserDatabase, projectId: string): Promi
   return database.read(async (sql) => {
     const nodes = (await readTree(sql, projectId)).entries.map((entry) => entry.node);
     return {
-      nodes: await toDisplayedNodes(sql, projectId, nodes),
+      nodes: await toDisplayedNodes(sql, projectId, nodes, await selectProgress(sql, projectId)),
       templateVersions: await selectPinnedVersions(sql, projectId),
     };
   });

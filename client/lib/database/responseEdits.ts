@@ -5,19 +5,31 @@ import {
   type ResponseContent,
   type Step,
 } from "@/domain/entities";
-import { findResponseViolation, isContentEqual, sanitiseResponseContent } from "@/domain/responses";
+import {
+  findResponseViolation,
+  isContentEqual,
+  pickResponseContent,
+  sanitiseResponseContent,
+} from "@/domain/responses";
 import type { SqlConnection } from "@/lib/device/adapters";
 
-import { overlayResponseItem, readResponses } from "./displayedResponses";
+import { readNodes } from "./displayedNodes";
+import { displayResponses, overlayResponseItem } from "./displayedResponses";
+import { findAffectedSteps, updateEditedProgress } from "./editedProgress";
 import { EditRefusedError } from "./editRefusedError";
-import { refreshItemProgress } from "./progress";
 import { requireDownloadedProject } from "./repositories/projectRepository";
-import { type OwnRevisionRange, selectOwnRevisionRanges } from "./repositories/responseRepository";
+import {
+  type OwnRevisionRange,
+  selectOwnRevisionRanges,
+  selectResponseRecords,
+} from "./repositories/responseRepository";
 import { selectSyncItems, upsertSyncItems } from "./repositories/syncItemRepository";
-import { createSyncItemFields, formatResponseKey, indexByResponseKey } from "./syncItems";
+import { selectPinnedVersions } from "./repositories/templateRepository";
+import { formatResponseKey, indexByResponseKey } from "./syncItems";
 import type {
   ResponseEdit,
   ResponsePayload,
+  ResponsesByNodeId,
   ResponseSyncItem,
   ResponseTarget,
   SavedResponses,
@@ -77,14 +89,36 @@ export function buildResponseItem(
   queuedItem: ResponseSyncItem | undefined,
 ): ResponseSyncItem {
   return {
-    ...createSyncItemFields(database, projectId),
+    id: database.adapters.createUuid(),
     sequence: queuedItem && queuedItem.state !== "sent" ? queuedItem.sequence : null,
+    project_id: projectId,
     state: queuedItem?.state === "conflict" ? "conflict" : "pending",
+    attempts: 0,
+    last_error: null,
     entity: "response",
     node_id: payload.node_id,
     step_key: payload.step_key,
     payload,
   };
+}
+
+/** Null if edit leaves the content of current as it is. */
+function buildPayload(
+  edit: ContentEdit,
+  current: DisplayedResponse | undefined,
+  entry: Pick<ResponsePayload, "entered_by" | "entered_at" | "base_rev">,
+): ResponsePayload | null {
+  const currentContent = current ?? EMPTY_RESPONSE_CONTENT;
+  const content = sanitiseResponseContent(
+    Object.assign(pickResponseContent(currentContent), edit.changes),
+  );
+  const origin = resolveValueOrigin(edit, content, current);
+  // A value kept from another template version need not fit this version's step.
+  const isValueOfStep = origin.step_id === edit.step.id;
+  validateContent(edit.step, isValueOfStep ? content : { ...content, value_text: null });
+  if (isContentEqual(content, currentContent)) return null;
+  const responseKey = { node_id: edit.nodeId, step_key: edit.step.step_key };
+  return Object.assign(content, responseKey, origin, entry);
 }
 
 export async function writeResponseEdits(
@@ -94,39 +128,41 @@ export async function writeResponseEdits(
   edits: readonly ContentEdit[],
 ): Promise<Omit<SavedResponses, "project">> {
   const nodeIds = [...new Set(edits.map((edit) => edit.nodeId))];
-  const responsesByNodeId = await readResponses(sql, projectId, nodeIds);
-  const queued = indexByResponseKey(await selectSyncItems(sql, "response", projectId, nodeIds));
-  const ownRanges = indexByResponseKey(await selectOwnRevisionRanges(sql, projectId, nodeIds));
+  const editedKeys = new Set(edits.map((edit) => edit.step.step_key));
+  const affectedSteps = findAffectedSteps(await selectPinnedVersions(sql, projectId), editedKeys);
+  const scope = [projectId, nodeIds, affectedSteps.stepKeys] as const;
+  const records = await selectResponseRecords(sql, ...scope);
+  const queuedItems = await selectSyncItems(sql, "response", ...scope);
+  const ownRanges = indexByResponseKey(await selectOwnRevisionRanges(sql, ...scope));
+  const queued = indexByResponseKey(queuedItems);
+  const responses = displayResponses(nodeIds, records, queuedItems);
+  const previousResponses: ResponsesByNodeId = {};
+  for (const nodeId of nodeIds) previousResponses[nodeId] = { ...responses[nodeId] };
+
   const entered_at = database.adapters.getCurrentTime().toISOString();
   const items = new Map<string, ResponseSyncItem>();
-  const responses = new Map<string, DisplayedResponse>();
-
+  const editedResponses = new Map<string, DisplayedResponse>();
   for (const edit of edits) {
-    const responseKey = { node_id: edit.nodeId, step_key: edit.step.step_key };
-    const key = formatResponseKey(responseKey);
-    const current = responsesByNodeId[edit.nodeId]?.[edit.step.step_key];
-    const currentContent = current ?? EMPTY_RESPONSE_CONTENT;
-    const content = sanitiseResponseContent({ ...currentContent, ...edit.changes });
-    const origin = resolveValueOrigin(edit, content, current);
-    // A value kept from another template version need not fit this version's step.
-    const isValueOfStep = origin.step_id === edit.step.id;
-    validateContent(edit.step, isValueOfStep ? content : { ...content, value_text: null });
-    if (isContentEqual(content, currentContent)) {
-      if (current) responses.set(key, current);
-      continue;
-    }
-
-    const base_rev = resolveBaseRev(edit.baseRev, ownRanges.get(key), queued.get(key));
+    const key = formatResponseKey({ node_id: edit.nodeId, step_key: edit.step.step_key });
+    const queuedItem = queued.get(key);
+    const current = responses[edit.nodeId]?.[edit.step.step_key];
+    const base_rev = resolveBaseRev(edit.baseRev, ownRanges.get(key), queuedItem);
     const entry = { entered_by: database.userId, entered_at, base_rev };
-    const payload = { ...content, ...responseKey, ...origin, ...entry };
-    const item = buildResponseItem(database, projectId, payload, queued.get(key));
-    items.set(key, item);
-    responses.set(key, overlayResponseItem(responsesByNodeId, item));
+    const payload = buildPayload(edit, current, entry);
+    if (payload) {
+      const item = buildResponseItem(database, projectId, payload, queuedItem);
+      items.set(key, item);
+      editedResponses.set(key, overlayResponseItem(responses, item));
+    } else if (current) {
+      editedResponses.set(key, current);
+    }
   }
 
   await upsertSyncItems(sql, [...items.values()]);
-  const progressByNodeId = await refreshItemProgress(sql, projectId, responsesByNodeId);
-  return { responses: [...responses.values()], progressByNodeId };
+  const nodes = await readNodes(sql, projectId, nodeIds);
+  const itemEdits = { affectedSteps, nodes, previousResponses, responses };
+  const progressByNodeId = await updateEditedProgress(sql, projectId, itemEdits);
+  return { responses: [...editedResponses.values()], progressByNodeId };
 }
 
 export function saveResponseEdits(

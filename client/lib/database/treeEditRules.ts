@@ -6,23 +6,31 @@ import { buildTree, canHaveTemplate, findPlacementViolation } from "@/domain/tre
 
 import type { NodesById } from "./displayedNodes";
 import { EditRefusedError } from "./editRefusedError";
-import type { TreeEdit } from "./types";
+import type { NodeAddition, NodeMove, TreeEdit } from "./types";
+
+/**
+ * A series shares one tree: an add leaves the existing entries valid as parents, and a move leaves
+ * the depth and the ancestors of its new parent as they are.
+ */
+function isSameSeries(previousEdit: TreeEdit | null, edit: NodeAddition | NodeMove): boolean {
+  if (previousEdit?.action !== edit.action) return false;
+  return edit.action === "add" || previousEdit.parent_id === edit.parent_id;
+}
 
 /** Returns a check to call with each edit, in order, before that edit is applied to nodes. */
 export function createPlacementCheck(nodes: NodesById): (edit: TreeEdit) => void {
-  let tree = buildTree([...nodes.values()]);
+  let tree = buildTree([]);
   let addedCount = 0;
-  let isTreeStale = false;
+  let previousEdit: TreeEdit | null = null;
 
   return (edit) => {
     if (edit.action === "patch") return;
     if (edit.action === "delete") {
-      isTreeStale = true;
+      previousEdit = edit;
       return;
     }
-    // An add leaves the existing entries valid as parents, so a series of adds shares one tree.
     const hasParent = edit.parent_id === null || tree.entriesById.has(edit.parent_id);
-    if (isTreeStale || (addedCount > 0 && (edit.action === "move" || !hasParent))) {
+    if (!isSameSeries(previousEdit, edit) || !hasParent) {
       tree = buildTree([...nodes.values()]);
       addedCount = 0;
     }
@@ -34,7 +42,7 @@ export function createPlacementCheck(nodes: NodesById): (edit: TreeEdit) => void
       const message = `node ${edit.nodeId} under parent_id ${edit.parent_id}: ${violation}`;
       throw new EditRefusedError(violation, message);
     }
-    isTreeStale = edit.action === "move";
+    previousEdit = edit;
     if (edit.action === "add") addedCount += 1;
     if (edit.action === "add" && tree.entries.length + addedCount > MAX_NODES_PER_PROJECT) {
       const message = `node count must be at most ${MAX_NODES_PER_PROJECT}`;

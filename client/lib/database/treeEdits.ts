@@ -1,9 +1,18 @@
 import { sanitiseText } from "@/domain/text";
 import type { SqlConnection } from "@/lib/device/adapters";
 
-import { applyNodeChange, readNodes, toDisplayedNodes } from "./displayedNodes";
+import {
+  applyNodeChange,
+  type NodesById,
+  overlayNodeItems,
+  toDisplayedNodes,
+} from "./displayedNodes";
+import { readResponses } from "./displayedResponses";
+import { findAffectedSteps, updateEditedProgress } from "./editedProgress";
 import { EditRefusedError } from "./editRefusedError";
-import { refreshNodeProgress, refreshTreeProgress } from "./progress";
+import { refreshTreeProgress } from "./progress";
+import { selectNodeCopies } from "./repositories/nodeRepository";
+import { selectProgress } from "./repositories/progressRepository";
 import { requireDownloadedProject } from "./repositories/projectRepository";
 import { selectSyncItems, upsertSyncItems } from "./repositories/syncItemRepository";
 import {
@@ -78,11 +87,9 @@ function coalescePatch(latestItem: NodeSyncItem, item: NodeSyncItem): boolean {
 
 async function enqueueNodeItems(
   sql: SqlConnection,
-  projectId: string,
-  nodeIds: readonly string[],
+  queuedItems: readonly NodeSyncItem[],
   items: readonly NodeSyncItem[],
 ): Promise<void> {
-  const queuedItems = await selectSyncItems(sql, "node", projectId, nodeIds);
   const latestItems = new Map(queuedItems.map((item) => [item.node_id, item]));
   const changedItems = new Set<NodeSyncItem>();
   for (const item of items) {
@@ -92,6 +99,25 @@ async function enqueueNodeItems(
     changedItems.add(changedItem);
   }
   await upsertSyncItems(sql, [...changedItems]);
+}
+
+async function refreshStructureProgress(sql: SqlConnection, projectId: string, nodeIds: string[]) {
+  const editedIds = new Set(nodeIds);
+  await refreshTreeProgress(sql, projectId, (node) => editedIds.has(node.id));
+  return selectProgress(sql, projectId, nodeIds);
+}
+
+/** A patch that keeps the template changes progress only through design values. */
+async function updatePatchedProgress(
+  sql: SqlConnection,
+  projectId: string,
+  nodes: NodesById,
+  versions: TemplateVersionsByTemplateId,
+) {
+  const affectedSteps = findAffectedSteps(versions, new Set());
+  const responses = await readResponses(sql, projectId, [...nodes.keys()], affectedSteps.stepKeys);
+  const itemEdits = { affectedSteps, nodes, previousResponses: responses, responses };
+  return updateEditedProgress(sql, projectId, itemEdits);
 }
 
 export function saveTreeEdits(
@@ -105,7 +131,12 @@ export function saveTreeEdits(
   return database.transaction(async (sql) => {
     await requireDownloadedProject(sql, projectId);
     const versions = await pinAttachedTemplates(sql, projectId, edits);
-    const nodes = await readNodes(sql, projectId, needsWholeTree ? undefined : nodeIds);
+    const readNodeIds = needsWholeTree ? undefined : nodeIds;
+    const queuedItems = await selectSyncItems(sql, "node", projectId, readNodeIds);
+    const nodes = overlayNodeItems(
+      await selectNodeCopies(sql, projectId, readNodeIds),
+      queuedItems,
+    );
     const checkPlacement = createPlacementCheck(nodes);
 
     const items = edits.map((edit): NodeSyncItem => {
@@ -117,15 +148,14 @@ export function saveTreeEdits(
       const fields = createSyncItemFields(database, projectId);
       return { ...fields, entity: "node", node_id: nodeId, step_key: null, payload };
     });
-    await enqueueNodeItems(sql, projectId, nodeIds, items);
+    await enqueueNodeItems(sql, queuedItems, items);
 
-    const editedIds = new Set(nodeIds);
-    if (needsWholeTree) await refreshTreeProgress(sql, projectId, (node) => editedIds.has(node.id));
-    else await refreshNodeProgress(sql, projectId, nodeIds);
-
+    const progressByNodeId = await (needsWholeTree
+      ? refreshStructureProgress(sql, projectId, nodeIds)
+      : updatePatchedProgress(sql, projectId, nodes, versions));
     const editedNodes = nodeIds.flatMap((nodeId) => nodes.get(nodeId) ?? []);
     return {
-      nodes: await toDisplayedNodes(sql, projectId, editedNodes),
+      nodes: await toDisplayedNodes(sql, projectId, editedNodes, progressByNodeId),
       project: await requireDownloadedProject(sql, projectId),
     };
   });

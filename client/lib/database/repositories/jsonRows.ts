@@ -15,6 +15,19 @@ export async function selectRecords<Parsed>(
   return rows.map((row) => JSON.parse(row.record) as Parsed);
 }
 
+/** In no order. One JSON array crosses the native boundary much faster than a row a record. */
+export async function selectRecordSet<Parsed>(
+  sql: SqlConnection,
+  table: string,
+  condition: SqlQuery,
+): Promise<Parsed[]> {
+  const query = `
+    SELECT '[' || coalesce(group_concat(record), '') || ']' AS record
+    FROM ${table} WHERE ${condition.sql}`;
+  const [records = []] = await selectRecords<Parsed[]>(sql, query, condition.parameters);
+  return records;
+}
+
 export async function selectIds(
   sql: SqlConnection,
   query: string,
@@ -35,13 +48,26 @@ export async function runWithRows(
   return sql.run(statement, [...parameters, JSON.stringify(rows)]);
 }
 
-/** A WHERE condition for the rows of nodeIds, or of the whole project if nodeIds is omitted. */
-export function buildNodeCondition(projectId: string, nodeIds?: readonly string[]): SqlQuery {
-  if (!nodeIds) return { sql: "project_id = ?", parameters: [projectId] };
-  return {
-    sql: "project_id = ? AND node_id IN (SELECT value FROM json_each(?))",
-    parameters: [projectId, JSON.stringify(nodeIds)],
-  };
+/**
+ * A WHERE condition for the rows of nodeIds, or of the whole project if nodeIds is omitted.
+ * stepKeys narrows it to those steps.
+ */
+export function buildNodeCondition(
+  projectId: string,
+  nodeIds?: readonly string[],
+  stepKeys?: readonly string[],
+): SqlQuery {
+  const condition: SqlQuery = { sql: "project_id = ?", parameters: [projectId] };
+  if (nodeIds) {
+    condition.sql += " AND node_id IN (SELECT value FROM json_each(?))";
+    condition.parameters.push(JSON.stringify(nodeIds));
+  }
+  if (stepKeys) {
+    // The unary plus makes SQLite scan each node's index entries, and not seek each pair.
+    condition.sql += " AND +step_key IN (SELECT value FROM json_each(?))";
+    condition.parameters.push(JSON.stringify(stepKeys));
+  }
+  return condition;
 }
 
 export function parseNullableJson<Parsed>(json: string | null): Parsed | null {

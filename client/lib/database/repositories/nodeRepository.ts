@@ -1,16 +1,14 @@
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import type { NodeCopy } from "../types";
-import { buildNodeCondition, runWithRows, selectRecords } from "./jsonRows";
+import { buildNodeCondition, runWithRows, selectRecordSet } from "./jsonRows";
 
 export function selectNodeCopies(
   sql: SqlConnection,
   projectId: string,
   nodeIds?: readonly string[],
 ): Promise<NodeCopy[]> {
-  const condition = buildNodeCondition(projectId, nodeIds);
-  const query = `SELECT record FROM node_copies WHERE ${condition.sql}`;
-  return selectRecords(sql, query, condition.parameters);
+  return selectRecordSet(sql, "node_copies", buildNodeCondition(projectId, nodeIds));
 }
 
 /** An equal revision replaces the copy: a pull supersedes what an acknowledgement derived. */

@@ -2,7 +2,7 @@ import type { ItemProgress } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import type { ProgressByNodeId } from "../types";
-import { buildNodeCondition, runWithRows, selectIds } from "./jsonRows";
+import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
 
 export async function selectProgress(
   sql: SqlConnection,
@@ -10,13 +10,11 @@ export async function selectProgress(
   nodeIds?: readonly string[],
 ): Promise<ProgressByNodeId> {
   const condition = buildNodeCondition(projectId, nodeIds);
-  const rows = await sql.getAll<{ node_id: string; record: string }>(
-    `SELECT node_id, record FROM node_progress WHERE ${condition.sql}`,
-    condition.parameters,
-  );
-  return Object.fromEntries(
-    rows.map((row) => [row.node_id, JSON.parse(row.record) as ItemProgress]),
-  );
+  const query = `
+    SELECT '{' || coalesce(group_concat(json_quote(node_id) || ':' || record), '') || '}' AS record
+    FROM node_progress WHERE ${condition.sql}`;
+  const [progress = {}] = await selectRecords<ProgressByNodeId>(sql, query, condition.parameters);
+  return progress;
 }
 
 export function selectProgressNodeIds(

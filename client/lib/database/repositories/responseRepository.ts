@@ -1,7 +1,7 @@
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import type { ResponseKey, ResponseRecord } from "../types";
-import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
+import { buildNodeCondition, runWithRows, selectIds, selectRecordSet } from "./jsonRows";
 
 export interface OwnRevisionRange extends ResponseKey {
   first_rev: number;
@@ -14,18 +14,13 @@ const UPSERT_COPIES = `
   FROM json_each(?) WHERE true
   ON CONFLICT DO UPDATE SET server_rev = excluded.server_rev, record = excluded.record`;
 
-export async function selectResponseRecords(
+export function selectResponseRecords(
   sql: SqlConnection,
   projectId: string,
   nodeIds: readonly string[],
+  stepKeys?: readonly string[],
 ): Promise<ResponseRecord[]> {
-  const condition = buildNodeCondition(projectId, nodeIds);
-  // One JSON array crosses the native boundary and is parsed much faster than a row a record.
-  const query = `
-    SELECT '[' || coalesce(group_concat(record), '') || ']' AS record
-    FROM response_copies WHERE ${condition.sql}`;
-  const [records = []] = await selectRecords<ResponseRecord[]>(sql, query, condition.parameters);
-  return records;
+  return selectRecordSet(sql, "response_copies", buildNodeCondition(projectId, nodeIds, stepKeys));
 }
 
 /** An equal revision replaces the copy: the server's record supersedes an acknowledged edit. */
@@ -62,8 +57,9 @@ export function selectOwnRevisionRanges(
   sql: SqlConnection,
   projectId: string,
   nodeIds: readonly string[],
+  stepKeys: readonly string[],
 ): Promise<OwnRevisionRange[]> {
-  const condition = buildNodeCondition(projectId, nodeIds);
+  const condition = buildNodeCondition(projectId, nodeIds, stepKeys);
   return sql.getAll(
     `SELECT node_id, step_key, first_rev, last_rev FROM own_revision_ranges WHERE ${condition.sql}`,
     condition.parameters,

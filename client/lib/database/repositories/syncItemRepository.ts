@@ -2,35 +2,26 @@ import type { SyncItemState } from "@/domain/entities";
 import type { SqlConnection, SqlValue } from "@/lib/device/adapters";
 
 import type { SyncEntity, SyncItem, SyncItemOf } from "../types";
-import { buildNodeCondition, parseNullableJson, runWithRows, selectIds } from "./jsonRows";
-
-type SyncItemRow = Omit<SyncItem, "payload" | "last_error"> & {
-  payload: string;
-  last_error: string | null;
-};
+import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
 
 /** Its parameter is a project id, or null for every project. */
 const PROJECT_CONDITION = "project_id = coalesce(?, project_id)";
 const ID_CONDITION = "id IN (SELECT value FROM json_each(?))";
 
-async function selectWhere<Item extends SyncItem>(
+function selectWhere<Item extends SyncItem>(
   sql: SqlConnection,
   condition: string,
   parameters: SqlValue[],
   limit = -1,
 ): Promise<Item[]> {
-  const rows = await sql.getAll<SyncItemRow>(
-    `SELECT * FROM sync_items WHERE ${condition} ORDER BY sequence LIMIT ?`,
-    [...parameters, limit],
-  );
-  return rows.map(
-    (row) =>
-      ({
-        ...row,
-        payload: JSON.parse(row.payload) as Item["payload"],
-        last_error: parseNullableJson(row.last_error),
-      }) as Item,
-  );
+  const query = `
+    SELECT json_object(
+      'sequence', sequence, 'id', id, 'project_id', project_id, 'entity', entity,
+      'node_id', node_id, 'step_key', step_key, 'payload', json(payload), 'state', state,
+      'attempts', attempts, 'last_error', json(last_error)
+    ) AS record
+    FROM sync_items WHERE ${condition} ORDER BY sequence LIMIT ?`;
+  return selectRecords(sql, query, [...parameters, limit]);
 }
 
 export function selectSyncItems<Entity extends SyncEntity>(
@@ -38,8 +29,9 @@ export function selectSyncItems<Entity extends SyncEntity>(
   entity: Entity,
   projectId: string,
   nodeIds?: readonly string[],
+  stepKeys?: readonly string[],
 ): Promise<SyncItemOf<Entity>[]> {
-  const condition = buildNodeCondition(projectId, nodeIds);
+  const condition = buildNodeCondition(projectId, nodeIds, stepKeys);
   return selectWhere(sql, `entity = ? AND ${condition.sql}`, [entity, ...condition.parameters]);
 }
 
