@@ -14,3 +14,12 @@ export const authorApi = createApi({
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** The providesTags or invalidatesTags of an endpoint whose argument names a project. */
+export function getProjectTags(
+  _result: unknown,
+  _error: unknown,
+  { projectId }: { projectId: string },
+) {
+  return [{ type: "Project" as const, id: projectId }];
+}

@@ -1,6 +1,6 @@
 import type { components } from "@/lib/api/schema.generated";
 
-import { authorApi } from "../authorApi";
+import { authorApi, getProjectTags } from "../authorApi";
 import { callServer } from "../serverRequests";
 
 type ProjectSummary = components["schemas"]["ProjectSummary"];
@@ -30,7 +30,7 @@ export const {
             }),
           { projectId, pullAfter: true },
         ),
-      invalidatesTags: (_result, _error, { projectId }) => [{ type: "Project", id: projectId }],
+      invalidatesTags: getProjectTags,
     }),
     listAssignees: build.query<AssigneeList, string>({
       queryFn: (projectId, api) =>
@@ -52,7 +52,7 @@ export const {
             }),
           { projectId, pullAfter: true },
         ),
-      invalidatesTags: (_result, _error, { projectId }) => [{ type: "Project", id: projectId }],
+      invalidatesTags: getProjectTags,
     }),
   }),
 });

@@ -1,6 +1,6 @@
 import type { components } from "@/lib/api/schema.generated";
 
-import { authorApi } from "../authorApi";
+import { authorApi, getProjectTags } from "../authorApi";
 import { callServer } from "../serverRequests";
 
 type Schemas = components["schemas"];
@@ -19,10 +19,6 @@ interface ProjectArgument {
 
 interface NodeArgument extends ProjectArgument {
   nodeId: string;
-}
-
-function getProjectTags(_result: unknown, _error: unknown, { projectId }: ProjectArgument) {
-  return [{ type: "Project" as const, id: projectId }];
 }
 
 export const {
