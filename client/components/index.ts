@@ -56,5 +56,6 @@ export * from "./ToastProvider";
 export * from "./ToleranceGauge";
 export * from "./UserInitials";
 export * from "./VerdictIndicators";
+export * from "./WorkTypePill";
 export * from "./ZoomableImage";
 export * from "./selectOptions";

@@ -105,3 +105,9 @@ describe("after the server refuses the token", () => {
     expect(getProjectCardIds()).toEqual(["project-Harbor Point Offices"]);
   });
 });
+
+test("the search matches words of the name and the site in any order", async () => {
+  await renderTwoProjects();
+  fireEvent.changeText(screen.getByPlaceholderText("Search name or site"), "alder clinic");
+  expect(getProjectCardIds()).toEqual(["project-Eastgate Clinic"]);
+});

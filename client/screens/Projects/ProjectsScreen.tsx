@@ -14,7 +14,7 @@ import {
   ScreenLayout,
   SearchField,
   SelectPill,
-  WORK_TYPE_OPTIONS,
+  WorkTypePill,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { PROJECT_STATUS_LABELS } from "@/domain/labels";
@@ -81,10 +81,7 @@ export function ProjectsScreen({ navigation }: TabScreenProps<"Projects">) {
               isSelected={filters.workType === null && filters.status === null}
               onPress={() => setFilters(EMPTY_PROJECT_FILTERS)}
             />
-            <SelectPill
-              label="Work type"
-              allLabel="All work types"
-              options={WORK_TYPE_OPTIONS}
+            <WorkTypePill
               value={filters.workType}
               onChange={(workType) => setFilters({ ...filters, workType })}
             />

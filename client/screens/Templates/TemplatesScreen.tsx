@@ -13,8 +13,7 @@ import {
   RetryMessage,
   ScreenLayout,
   SearchField,
-  SelectPill,
-  WORK_TYPE_OPTIONS,
+  WorkTypePill,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAccount } from "@/hooks/useAccount";
@@ -94,10 +93,7 @@ export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
               isSelected={filters.workType === null && !filters.showsArchived}
               onPress={handleClearFilters}
             />
-            <SelectPill
-              label="Work type"
-              allLabel="All work types"
-              options={WORK_TYPE_OPTIONS}
+            <WorkTypePill
               value={filters.workType}
               onChange={(workType) => setFilters({ ...filters, workType })}
             />
