@@ -7,17 +7,12 @@ import { contentColumn, spaceScale } from "@/constants";
 
 import { useThemeTokens } from "./ThemeTokensProvider";
 import { useToastClearance } from "./ToastProvider";
+import { useBottomInset } from "./useBottomInset";
 
 interface ActionBarProps {
   /** Laid out in a row. */
   children: ReactNode;
   above?: ReactNode;
-}
-
-/** The bottom safe-area inset that a screen must cover; on a tab screen the tab bar covers it. */
-export function useBottomInset(): number {
-  const insets = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 }
 
 export function ActionBar({ children, above }: ActionBarProps) {

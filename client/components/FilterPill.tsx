@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { controlSizes, cornerRadii, spaceScale, type ColorName } from "@/constants";
+import { controlSizes, cornerRadii, type ColorName } from "@/constants";
 
 import { AppIcon, type IconName } from "./AppIcon";
 import { AppText } from "./AppText";
@@ -61,20 +60,6 @@ export function FilterPill({
   );
 }
 
-export function FilterPillRow({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   touchTarget: { minHeight: controlSizes.touchTarget, justifyContent: "center" },
   pill: {
@@ -88,6 +73,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: cornerRadii.pill,
   },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { paddingHorizontal: spaceScale.lg, gap: spaceScale.sm },
 });
