@@ -75,7 +75,8 @@ export function AppButton({
       <AppText
         variant={isCompact ? "secondaryStrong" : "bodyStrong"}
         color={content}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
         style={styles.label}
       >
         {label}

@@ -59,7 +59,9 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: cornerRadii.input },
   touchTarget: {
-    flex: 1,
+    // Segments grow from the width of their labels, so a long label stays on one line.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: controlSizes.touchTarget,
     padding: spaceScale.xs,
     borderRadius: cornerRadii.input,
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
+    paddingHorizontal: spaceScale.xs,
     borderRadius: cornerRadii.input - spaceScale.xs,
   },
 });

@@ -1,8 +1,10 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { cornerRadii, spaceScale, type ColorName, type Tone } from "@/constants";
 
 import { AppText } from "./AppText";
+import { SurfaceCard } from "./SurfaceCard";
 import { useThemeTokens } from "./ThemeTokensProvider";
 import { formatInteger } from "@/domain/countFormat";
 
@@ -27,17 +29,23 @@ export function StatTile({ value, label, tone = "neutral", valueColor = tone }: 
       <AppText variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
         {text}
       </AppText>
-      <AppText variant="caption" color={tone} numberOfLines={1}>
+      <AppText variant="caption" color={tone} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </View>
   );
 }
 
+export function StatTileCard({ children }: { children: ReactNode }) {
+  return <SurfaceCard style={styles.card}>{children}</SurfaceCard>;
+}
+
 const styles = StyleSheet.create({
+  card: { flexDirection: "row", padding: spaceScale.md, gap: spaceScale.sm },
   tile: {
     flex: 1,
-    paddingHorizontal: spaceScale.md,
+    paddingLeft: spaceScale.md,
+    paddingRight: spaceScale.xs,
     paddingVertical: 10,
     gap: spaceScale.xxs,
     borderRadius: cornerRadii.input,

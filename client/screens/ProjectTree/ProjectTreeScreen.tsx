@@ -117,6 +117,7 @@ function ProjectTree({ project }: { project: DeviceProject }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={isTreeEmpty && styles.emptyList}
         ListHeaderComponent={<ProjectNotices project={project} />}
         ListEmptyComponent={
           hasActiveFilter(filters) ? (
@@ -178,5 +179,6 @@ function EmptyTreeMessage({ projectId }: { projectId: string }) {
 }
 
 const styles = StyleSheet.create({
+  emptyList: { flexGrow: 1 },
   search: { marginHorizontal: spaceScale.lg },
 });
