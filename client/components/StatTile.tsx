@@ -1,12 +1,10 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { cornerRadii, spaceScale, type ColorName, type Tone } from "@/constants";
+import { formatInteger } from "@/domain/countFormat";
 
 import { AppText } from "./AppText";
-import { SurfaceCard } from "./SurfaceCard";
 import { useThemeTokens } from "./ThemeTokensProvider";
-import { formatInteger } from "@/domain/countFormat";
 
 interface StatTileProps {
   value: number | string;
@@ -36,12 +34,7 @@ export function StatTile({ value, label, tone = "neutral", valueColor = tone }: 
   );
 }
 
-export function StatTileCard({ children }: { children: ReactNode }) {
-  return <SurfaceCard style={styles.card}>{children}</SurfaceCard>;
-}
-
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", padding: spaceScale.md, gap: spaceScale.sm },
   tile: {
     flex: 1,
     paddingLeft: spaceScale.md,
