@@ -24,6 +24,7 @@ export * from "./FilterPillRow";
 export * from "./FocusedStatusBar";
 export * from "./FormScrollView";
 export * from "./GradientHeader";
+export * from "./HeaderTextButton";
 export * from "./IconButton";
 export * from "./IconTile";
 export * from "./InlineNotice";

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppButton, DetailHeader, EmptyListMessage, IconButton } from "@/components";
-import { spaceScale } from "@/constants";
+import { DetailHeader, EmptyListMessage, HeaderTextButton, IconButton } from "@/components";
 import type { EquipmentNode } from "@/domain/entities";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNodeResponses } from "@/hooks/useNodeResponses";
@@ -63,7 +62,7 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
   );
 
   const headerAction = sheet.fillRequest ? (
-    <AppButton variant="link" label="Cancel" onPress={clearSelection} style={styles.cancel} />
+    <HeaderTextButton label="Cancel" onPress={clearSelection} />
   ) : (
     sheet.permissions.canEditReadings && (
       <IconButton
@@ -166,5 +165,4 @@ export function SheetView({ projectId, root, tabs, tab, onTabChange }: SheetView
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flex: 1, flexDirection: "row" },
-  cancel: { minHeight: 48, marginRight: spaceScale.md },
 });

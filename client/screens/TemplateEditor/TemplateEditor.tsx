@@ -3,9 +3,9 @@ import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import {
-  AppButton,
   ConnectivityNotice,
   DetailHeader,
+  HeaderTextButton,
   InlineNotice,
   KeyboardBar,
   ScreenLayout,
@@ -77,10 +77,8 @@ export function TemplateEditor({ template, storedDraft }: TemplateEditorProps) {
       onLeadingPress={navigation.goBack}
       actions={
         !isArchived && (
-          <AppButton
+          <HeaderTextButton
             label="Save"
-            variant="link"
-            size="compact"
             isLoading={isSaving}
             disabled={base !== null && !hasChanges}
             onPress={handleSave}

@@ -3,9 +3,9 @@ import { useState } from "react";
 import ReorderableList from "react-native-reorderable-list";
 
 import {
-  AppButton,
   DetailHeader,
   EmptyListMessage,
+  HeaderTextButton,
   IconButton,
   ScreenLayout,
   type MenuAction,
@@ -120,12 +120,7 @@ function TreeLevelEditor({ projectId, parentId }: AppRouteParams["TreeEditor"]) 
       onLeadingPress={navigation.goBack}
       actions={
         isSelecting ? (
-          <AppButton
-            label="Done"
-            variant="link"
-            size="compact"
-            onPress={() => setSelectedIds(null)}
-          />
+          <HeaderTextButton label="Done" onPress={() => setSelectedIds(null)} />
         ) : (
           parent && (
             <IconButton
