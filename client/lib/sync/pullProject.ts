@@ -1,5 +1,5 @@
 import { resumeRestoredUploads } from "@/lib/database/cancelledUploads";
-import { refreshTreeProgress } from "@/lib/database/progress";
+import { refreshNodeProgress, refreshTreeProgress } from "@/lib/database/progress";
 import { upsertNodeCopies } from "@/lib/database/repositories/nodeRepository";
 import {
   deleteRelease,
@@ -13,9 +13,11 @@ import { upsertServerResponses } from "@/lib/database/repositories/responseRepos
 import { upsertServerVersions } from "@/lib/database/repositories/templateRepository";
 import { upsertUserNames } from "@/lib/database/repositories/userRepository";
 import { getDeviceId } from "@/lib/database/settings";
+import { listNodeIds } from "@/lib/database/syncItems";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import { findNotices } from "./projectList";
+import { startRequest } from "./startRequest";
 import { fetchBundle, fetchChanges, type RecordPage } from "./syncRequests";
 import type { SyncContext } from "./types";
 
@@ -44,8 +46,12 @@ function commitPage(context: SyncContext, since: string | null, page: RecordPage
     if (since === null) await deleteRelease(sql, projectId);
     await resumeRestoredUploads(sql, context.database, projectId);
 
-    // A download computes progress once, with its last page.
-    if (isDownloaded) {
+    const hasTreeChanges = !wasDownloaded || page.nodes.length + page.template_versions.length > 0;
+    const nodeIds = hasTreeChanges ? undefined : listNodeIds(page.responses);
+    if (nodeIds) {
+      await refreshNodeProgress(sql, projectId, nodeIds);
+    } else if (isDownloaded) {
+      // A download computes progress once, with its last page.
       const changedIds = new Set(page.nodes.map((node) => node.id));
       page.responses.forEach((response) => changedIds.add(response.node_id));
       await refreshTreeProgress(sql, projectId, (node) => changedIds.has(node.id));
@@ -53,7 +59,7 @@ function commitPage(context: SyncContext, since: string | null, page: RecordPage
     if (!page.has_more) {
       await updateLastSyncTime(sql, projectId, context.adapters.getCurrentTime().toISOString());
     }
-    return { wasDownloaded, notices: stored ? findNotices(stored, page.project) : [] };
+    return { wasDownloaded, nodeIds, notices: stored ? findNotices(stored, page.project) : [] };
   });
 }
 
@@ -62,22 +68,28 @@ export async function pullProject(context: SyncContext, projectId: string): Prom
   const { database, listener } = context;
   let since = await database.read((sql) => selectCursor(sql, projectId));
   let completedCount = 0;
-  let totalCount: number | null = null;
+  let totalCount = 0;
+  let page = await (since === null
+    ? fetchBundle(context, projectId, await getDeviceId(database))
+    : fetchChanges(context, projectId, since, true));
 
   for (;;) {
-    const page: RecordPage = await (since === null
-      ? fetchBundle(context, projectId, await getDeviceId(database))
-      : fetchChanges(context, projectId, since, totalCount === null));
+    const { cursor } = page;
+    // The server prepares the next page while the device commits this one.
+    const nextPage = page.has_more
+      ? startRequest(() => fetchChanges(context, projectId, cursor, false))
+      : null;
     const commit = await commitPage(context, since, page);
     if (!commit) return;
 
     completedCount += page.nodes.length + page.responses.length;
-    totalCount = Math.max(totalCount ?? 0, completedCount + (page.remaining_count ?? 0));
+    totalCount = Math.max(totalCount, completedCount + (page.remaining_count ?? 0));
     const phase = commit.wasDownloaded ? "pull" : "download";
     listener.onProgress?.({ phase, projectId, completedCount, totalCount });
-    listener.onProjectChanged?.(projectId);
+    listener.onProjectChanged?.(projectId, commit.nodeIds);
     commit.notices.forEach((notice) => listener.onNotice?.(notice));
-    if (!page.has_more) return;
-    since = page.cursor;
+    if (!nextPage) return;
+    since = cursor;
+    page = await nextPage;
   }
 }
