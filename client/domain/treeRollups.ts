@@ -60,7 +60,7 @@ export function computeRollups(tree: EquipmentTree, progress: ProgressByNodeId):
 /** Returns only the rollups that one item's new progress changes, in O(depth); often none. */
 export function computeRollupUpdates(
   tree: EquipmentTree,
-  rollups: RollupsByNodeId,
+  getRollup: (id: string) => Rollup | undefined,
   change: { nodeId: string; previous: ItemProgress | undefined; next: ItemProgress | undefined },
 ): RollupsByNodeId {
   const entry = tree.entriesById.get(change.nodeId);
@@ -71,7 +71,7 @@ export function computeRollupUpdates(
   const ancestorIds = getAncestors(tree, change.nodeId).map(({ node }) => node.id);
   const updates: RollupsByNodeId = {};
   for (const id of [PROJECT_ROLLUP_ID, ...ancestorIds, change.nodeId]) {
-    const rollup = rollups[id];
+    const rollup = getRollup(id);
     if (rollup) updates[id] = addRollups(rollup, delta);
   }
   return updates;

@@ -6,7 +6,10 @@ import { selectSyncItems } from "./repositories/syncItemRepository";
 import type { ResponseRecord, ResponsesByNodeId, ResponseSyncItem } from "./types";
 
 /** Restores the omitted defaults field by field: spreading is much slower without a JIT. */
-export function displayResponseRecord(record: ResponseRecord): DisplayedResponse {
+function displayFields(
+  record: Omit<ResponseRecord, "server_rev">,
+  baseRev: number | null,
+): DisplayedResponse {
   const empty = EMPTY_RESPONSE_CONTENT;
   return {
     node_id: record.node_id,
@@ -25,9 +28,13 @@ export function displayResponseRecord(record: ResponseRecord): DisplayedResponse
     entry_method: record.entry_method ?? "typed",
     entered_by: record.entered_by,
     entered_at: record.entered_at,
-    base_rev: record.server_rev,
+    base_rev: baseRev,
     sync_state: null,
   };
+}
+
+export function displayResponseRecord(record: ResponseRecord): DisplayedResponse {
+  return displayFields(record, record.server_rev);
 }
 
 /** Shows item over the response that it edits, in place, and returns the result. */
@@ -36,8 +43,9 @@ export function overlayResponseItem(
   item: ResponseSyncItem,
 ): DisplayedResponse {
   const responses = (responsesByNodeId[item.node_id] ??= {});
-  const deficiency_number = responses[item.step_key]?.deficiency_number ?? null;
-  const response = { ...item.payload, deficiency_number, sync_state: item.state };
+  const response = displayFields(item.payload, item.payload.base_rev);
+  response.deficiency_number = responses[item.step_key]?.deficiency_number ?? null;
+  response.sync_state = item.state;
   responses[item.step_key] = response;
   return response;
 }

@@ -5,6 +5,7 @@ export { addPhoto, removePhoto } from "./photoEdits";
 export { applyPlanUpdates, listPlanUpdates } from "./planUpdates";
 export {
   countSubtreeResponses,
+  getNodes,
   getProject,
   getProjectTree,
   getResponses,

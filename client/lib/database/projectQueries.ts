@@ -42,6 +42,14 @@ export function getProjectTree(database: UserDatabase, projectId: string): Promi
   });
 }
 
+/** Includes the deleted nodes among nodeIds. */
+export function getNodes(database: UserDatabase, projectId: string, nodeIds: readonly string[]) {
+  return database.read(async (sql) => {
+    const nodes = [...(await readNodes(sql, projectId, nodeIds)).values()];
+    return toDisplayedNodes(sql, projectId, nodes, await selectProgress(sql, projectId, nodeIds));
+  });
+}
+
 export function getResponses(
   database: UserDatabase,
   projectId: string,

@@ -98,6 +98,13 @@ describe("saveTreeEdits", () => {
       ],
     ],
     [
+      "cycle",
+      [
+        { action: "move", nodeId: "sd-1", parent_id: "sd-2", sort: 0 },
+        { action: "move", nodeId: "sd-2", parent_id: "sd-1", sort: 0 },
+      ],
+    ],
+    [
       "too_deep",
       Array.from({ length: 11 }, (_, index) =>
         buildAdd(`${index}`, { parent_id: index ? `${index - 1}` : null }),

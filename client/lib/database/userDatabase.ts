@@ -19,6 +19,8 @@ const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
+  -- 16 MB. The default of 2 MB is less than the pages that one Fill reads and writes.
+  PRAGMA cache_size = -16000;
 `;
 
 function getDatabaseName(userId: string): string {

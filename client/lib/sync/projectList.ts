@@ -74,7 +74,7 @@ export async function saveProjectList(context: SyncContext, summaries: readonly 
   const { notices, changedIds, unlistedProjects } = await database.transaction((sql) =>
     writeProjectList(sql, summaries),
   );
-  changedIds.forEach((projectId) => listener.onProjectChanged?.(projectId));
+  changedIds.forEach((projectId) => listener.onProjectChanged?.(projectId, []));
   notices.forEach((notice) => listener.onNotice?.(notice));
   for (const project of unlistedProjects) await removeUnlistedProject(context, project);
 }

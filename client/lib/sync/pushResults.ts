@@ -86,7 +86,7 @@ export async function recordPushReply(run: PushRun, reply: PushReply): Promise<v
   const { database, listener } = run.context;
   const resultsById = new Map(reply.results.map((result) => [result.id, result]));
 
-  const projectIds = await database.transaction(async (sql) => {
+  const recordedAnswers = await database.transaction(async (sql) => {
     await upsertUserNames(sql, reply.users);
     const answersByProjectId = new Map<string, AnsweredItem[]>();
     // Read again, because Discard can remove a sent item together with the item it depends on.
@@ -101,7 +101,13 @@ export async function recordPushReply(run: PushRun, reply: PushReply): Promise<v
       run.outcome.acceptedCount += await recordAccepted(sql, projectId, answers);
       await recordRejected(sql, run, projectId, rejected);
     }
-    return [...answersByProjectId.keys()];
+    return answersByProjectId;
   });
-  projectIds.forEach((projectId) => listener.onProjectChanged?.(projectId));
+  for (const [projectId, answers] of recordedAnswers) {
+    const responseItems = answers
+      .map(({ item }) => item)
+      .filter((item) => item.entity === "response");
+    const hasTreeEdits = responseItems.length < answers.length;
+    listener.onProjectChanged?.(projectId, hasTreeEdits ? undefined : listNodeIds(responseItems));
+  }
 }

@@ -45,7 +45,7 @@ async function pushSubmit(run: PushRun, item: SubmitSyncItem): Promise<void> {
     else await markProjectSubmitted(sql, projectId, item.payload.review_round);
   });
   run.outcome[refusal ? "refusedCount" : "acceptedCount"] += 1;
-  listener.onProjectChanged?.(projectId);
+  listener.onProjectChanged?.(projectId, []);
   const project = refusal && (await getProject(database, projectId));
   if (project)
     listener.onNotice?.({ kind: "submit_refused", projectId, projectName: project.name });

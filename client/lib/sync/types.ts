@@ -18,8 +18,11 @@ export interface SyncNotice {
 
 export interface SyncListener {
   onProgress(progress: SyncProgress): void;
-  /** Called after each commit that changes what the screens of that project show. */
-  onProjectChanged(projectId: string): void;
+  /**
+   * Called after each commit that changes what the screens of that project show. With nodeIds, the
+   * commit changed no node or template, and only the responses of those nodes.
+   */
+  onProjectChanged(projectId: string, nodeIds?: readonly string[]): void;
   onNotice(notice: SyncNotice): void;
   onAccount(account: Account): void;
   onTokenRenewed(token: string): void | Promise<void>;

@@ -46,6 +46,6 @@ export async function uploadPhotos(run: PushRun): Promise<void> {
     const projectId = item.project_id;
     listener.onProgress?.({ phase: "photos", projectId, completedCount, totalCount: items.length });
     await recordUpload(run, item.id, await uploadPhoto(run, item));
-    listener.onProjectChanged?.(projectId);
+    listener.onProjectChanged?.(projectId, []);
   }
 }

@@ -1,6 +1,7 @@
 import { createAction } from "@reduxjs/toolkit";
 
 import type {
+  DisplayedNode,
   ProjectTree,
   ResponsesByNodeId,
   SavedResponses,
@@ -10,6 +11,9 @@ import type {
 export const projectOpened = createAction<string>("openProject/opened");
 export const projectLoaded = createAction<{ projectId: string } & ProjectTree>(
   "openProject/loaded",
+);
+export const nodesLoaded = createAction<{ projectId: string; nodes: DisplayedNode[] }>(
+  "openProject/nodesLoaded",
 );
 export const projectLoadFailed = createAction<{ projectId: string }>("openProject/loadFailed");
 

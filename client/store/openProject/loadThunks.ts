@@ -1,10 +1,11 @@
 // The database is a FIFO queue. Each result is dispatched as soon as it arrives, so the state
 // receives loads and saves in the order in which the database ran them.
 
-import { getProjectTree, getResponses, type UserDatabase } from "@/lib/database";
+import { getNodes, getProjectTree, getResponses, type UserDatabase } from "@/lib/database";
 
-import type { AppThunk } from "../types";
+import type { AppState, AppThunk } from "../types";
 import {
+  nodesLoaded,
   projectLoaded,
   projectLoadFailed,
   projectOpened,
@@ -35,14 +36,30 @@ function loadResponses(nodeIds: string[]): AppThunk {
     );
 }
 
+function listRetainedNodeIds(state: AppState): string[] {
+  return Object.values(state.openProject.retainedNodeIdsByHolderId).flat();
+}
+
+/** Reloads the progress and the conflict marks of nodeIds, and those responses that are retained. */
+export function reloadNodes(nodeIds: readonly string[]): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      withOpenProject(async (database, projectId) => {
+        if (nodeIds.length === 0) return;
+        dispatch(nodesLoaded({ projectId, nodes: await getNodes(database, projectId, nodeIds) }));
+        const retainedIds = new Set(listRetainedNodeIds(getState()));
+        await dispatch(loadResponses(nodeIds.filter((nodeId) => retainedIds.has(nodeId))));
+      }),
+    );
+}
+
 export function reloadOpenProject(): AppThunk {
   return (dispatch, getState, { adapters }) =>
     dispatch(
       withOpenProject(async (database, projectId) => {
         try {
           dispatch(projectLoaded({ projectId, ...(await getProjectTree(database, projectId)) }));
-          const { retainedNodeIdsByHolderId } = getState().openProject;
-          await dispatch(loadResponses(Object.values(retainedNodeIdsByHolderId).flat()));
+          await dispatch(loadResponses(listRetainedNodeIds(getState())));
         } catch (error) {
           adapters.crashReporter.reportError(error);
           dispatch(projectLoadFailed({ projectId }));

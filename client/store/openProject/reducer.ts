@@ -8,6 +8,7 @@ import {
   computeRollups,
   computeRollupUpdates,
   type ProgressByNodeId,
+  type Rollup,
   type RollupsByNodeId,
 } from "@/domain/treeRollups";
 import type {
@@ -18,6 +19,7 @@ import type {
 } from "@/lib/database";
 
 import {
+  nodesLoaded,
   nodesSaved,
   projectLoaded,
   projectLoadFailed,
@@ -30,14 +32,14 @@ import { EMPTY_SHARDED_MAP, getMapValue, setMapValues, type ShardedMap } from ".
 
 export type NodeResponses = ResponsesByStepKey<DisplayedResponse>;
 
-interface OpenProjectState {
+export interface OpenProjectState {
   projectId: string | null;
   status: "loading" | "ready" | "failed";
   /** Rebuilt only by a load. Read a node's design values and progress from `nodes`. */
   tree: EquipmentTree;
   templateVersions: TemplateVersionsByTemplateId;
   nodes: ShardedMap<DisplayedNode>;
-  rollups: RollupsByNodeId;
+  rollups: ShardedMap<Rollup>;
   retainedNodeIdsByHolderId: Record<string, readonly string[]>;
   /** Has entries only for retained nodes. */
   responses: ShardedMap<NodeResponses>;
@@ -49,7 +51,7 @@ const initialState: OpenProjectState = {
   tree: buildTree([]),
   templateVersions: {},
   nodes: EMPTY_SHARDED_MAP,
-  rollups: {},
+  rollups: EMPTY_SHARDED_MAP,
   retainedNodeIdsByHolderId: {},
   responses: EMPTY_SHARDED_MAP,
 };
@@ -67,7 +69,10 @@ function loadTree(state: OpenProjectState, { nodes, templateVersions }: ProjectT
       EMPTY_SHARDED_MAP,
       nodes.map((node) => [node.id, node] as const),
     ),
-    rollups: computeRollups(tree, progressByNodeId),
+    rollups: setMapValues(
+      EMPTY_SHARDED_MAP,
+      Object.entries(computeRollups(tree, progressByNodeId)),
+    ),
   };
 }
 
@@ -85,19 +90,22 @@ function retainResponses(state: OpenProjectState, holderId: string, nodeIds: rea
 }
 
 function replaceNodes(state: OpenProjectState, nodes: DisplayedNode[]): OpenProjectState {
-  let { rollups } = state;
+  const changedRollups: RollupsByNodeId = {};
+  const getRollup = (id: string) => changedRollups[id] ?? getMapValue(state.rollups, id);
   for (const node of nodes) {
-    const updates = computeRollupUpdates(state.tree, rollups, {
+    const updates = computeRollupUpdates(state.tree, getRollup, {
       nodeId: node.id,
       previous: getMapValue(state.nodes, node.id)?.progress ?? undefined,
       next: node.progress ?? undefined,
     });
-    if (Object.keys(updates).length === 0) continue;
-    // Copied once, however many nodes a Fill changes.
-    rollups = Object.assign(rollups === state.rollups ? { ...rollups } : rollups, updates);
+    Object.assign(changedRollups, updates);
   }
   const entries = nodes.map((node) => [node.id, node] as const);
-  return { ...state, rollups, nodes: setMapValues(state.nodes, entries) };
+  return {
+    ...state,
+    rollups: setMapValues(state.rollups, Object.entries(changedRollups)),
+    nodes: setMapValues(state.nodes, entries),
+  };
 }
 
 function applySavedResponses(state: OpenProjectState, saved: SavedResponses): OpenProjectState {
@@ -113,7 +121,7 @@ function applySavedResponses(state: OpenProjectState, saved: SavedResponses): Op
   });
   return {
     ...replaceNodes(state, nodes),
-    responses: setMapValues(state.responses, [...responsesByNodeId]),
+    responses: setMapValues(state.responses, responsesByNodeId),
   };
 }
 
@@ -128,6 +136,10 @@ export function openProjectReducer(
   // The remaining actions are results of the database, which may arrive after another project opened.
   if (projectLoaded.match(action) && action.payload.projectId === state.projectId) {
     return loadTree(state, action.payload);
+  }
+  if (nodesLoaded.match(action) && action.payload.projectId === state.projectId) {
+    const liveNodes = action.payload.nodes.filter((node) => state.tree.entriesById.has(node.id));
+    return replaceNodes(state, liveNodes);
   }
   if (projectLoadFailed.match(action) && action.payload.projectId === state.projectId) {
     return { ...state, status: "failed" };

@@ -35,7 +35,7 @@ export function selectNodeVersion(state: AppState, nodeId: string): TemplateVers
 
 /** Undefined for a node without children. */
 export function selectRollup(state: AppState, nodeId: string): Rollup | undefined {
-  return state.openProject.rollups[nodeId];
+  return getMapValue(state.openProject.rollups, nodeId);
 }
 
 /** Undefined unless a screen retains the node's responses and they have loaded. */

@@ -1,7 +1,7 @@
 import { getLastSyncTime, listProjects, removeProjectDownload } from "@/lib/database";
 
 import { refreshFreeStorage } from "../device";
-import { reloadOpenProject } from "../openProject/loadThunks";
+import { reloadNodes, reloadOpenProject } from "../openProject/loadThunks";
 import { selectOpenProjectId } from "../openProject/selectors";
 import type { AppThunk } from "../types";
 import { projectsLoaded } from "./projectsSlice";
@@ -14,10 +14,15 @@ export function reloadProjects(): AppThunk {
   };
 }
 
-/** Brings the state up to date after the database changed a project. */
-export function refreshProject(projectId: string): AppThunk {
+/**
+ * Brings the state up to date after the database changed a project. Pass nodeIds if only their
+ * responses changed: the tree then stays as it is, and so do the screens that derive from it.
+ */
+export function refreshProject(projectId: string, nodeIds?: readonly string[]): AppThunk {
   return async (dispatch, getState) => {
-    if (selectOpenProjectId(getState()) === projectId) await dispatch(reloadOpenProject());
+    if (selectOpenProjectId(getState()) === projectId) {
+      await dispatch(nodeIds ? reloadNodes(nodeIds) : reloadOpenProject());
+    }
     await dispatch(reloadProjects());
   };
 }

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import type { DesignValues, Step } from "@/domain/entities";
 import {
   computeStepTotals,
@@ -7,6 +9,7 @@ import {
   type StepTotals,
 } from "@/domain/totals";
 
+import type { OpenProjectState } from "../openProject/reducer";
 import { selectNode, selectNodeResponses } from "../openProject/selectors";
 import { getChangedKeys } from "../openProject/shardedMap";
 import type { AppState } from "../types";
@@ -20,6 +23,14 @@ interface SummedRow {
   reading: StepReading | null;
 }
 
+/** Memoised, because the totals of each mounted step ask about the same change. */
+const listChangedNodeIds = weakMapMemoize((previous: OpenProjectState, next: OpenProjectState) => [
+  ...new Set([
+    ...getChangedKeys(previous.nodes, next.nodes),
+    ...getChangedKeys(previous.responses, next.responses),
+  ]),
+]);
+
 /**
  * The first call sums every row of tab. Later calls apply only the rows that changed since the
  * previous call, so the cost of a keystroke does not depend on the row count.
@@ -28,25 +39,20 @@ export function createTotalsSelector(tab: SheetTab, step: Step): (state: AppStat
   const summedRows = new Map<string, SummedRow>();
   let sums = EMPTY_STEP_SUMS;
   let totals = computeStepTotals(step, sums);
-  let previousProject: AppState["openProject"] | undefined;
-
-  function findChangedNodeIds({ nodes, responses }: AppState["openProject"]): Iterable<string> {
-    if (!previousProject) return tab.nodeIds;
-    const nodeIds = [
-      ...getChangedKeys(previousProject.nodes, nodes),
-      ...getChangedKeys(previousProject.responses, responses),
-    ];
-    return new Set(nodeIds.filter((nodeId) => summedRows.has(nodeId)));
-  }
+  let previousProject: OpenProjectState | undefined;
 
   return (state) => {
     if (state.openProject === previousProject) return totals;
     const previousSums = sums;
-    for (const nodeId of findChangedNodeIds(state.openProject)) {
+    const nodeIds = previousProject
+      ? listChangedNodeIds(previousProject, state.openProject)
+      : tab.nodeIds;
+    for (const nodeId of nodeIds) {
+      const row = summedRows.get(nodeId);
+      if (previousProject && !row) continue;
       const responses = selectNodeResponses(state, nodeId) ?? {};
       const designValues = selectNode(state, nodeId)?.design_values ?? {};
       const source = step.calculation ? responses : responses[step.step_key];
-      const row = summedRows.get(nodeId);
       if (row && row.source === source && row.designValues === designValues) continue;
       const reading = getStepReading(tab.numericSteps, step, responses, designValues);
       sums = replaceReading(sums, row?.reading ?? null, reading);

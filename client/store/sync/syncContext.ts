@@ -34,8 +34,8 @@ export function createSyncContext(): AppThunk<SyncContext> {
       listener: {
         onProgress: (progress) => dispatch(syncProgressed(progress)),
         onNotice: (notice) => dispatch(noticeReceived(notice)),
-        onProjectChanged(projectId) {
-          dispatch(refreshProject(projectId)).catch(adapters.crashReporter.reportError);
+        onProjectChanged(projectId, nodeIds) {
+          dispatch(refreshProject(projectId, nodeIds)).catch(adapters.crashReporter.reportError);
         },
         onAccount(account) {
           if (shallowEqual(account, selectAccount(getState()))) return;

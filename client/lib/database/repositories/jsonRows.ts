@@ -5,6 +5,15 @@ export interface SqlQuery {
   parameters: SqlValue[];
 }
 
+/**
+ * Like json_each(?), with each `value` as JSONB, which is not parsed again for each field that is
+ * read from it.
+ */
+export const JSONB_ROWS = `(
+  WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+  SELECT value FROM parsed
+)`;
+
 /** Parses the JSON in the column named `record` of each row. */
 export async function selectRecords<Parsed>(
   sql: SqlConnection,

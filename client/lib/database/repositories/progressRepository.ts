@@ -2,7 +2,7 @@ import type { ItemProgress } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import type { ProgressByNodeId } from "../types";
-import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
+import { buildNodeCondition, JSONB_ROWS, runWithRows, selectIds, selectRecords } from "./jsonRows";
 
 export async function selectProgress(
   sql: SqlConnection,
@@ -37,7 +37,7 @@ export function upsertProgress(
     SELECT
       ?, value ->> '$[0]', value ->> '$[1].isComplete', value ->> '$[1].flaggedCount' > 0,
       value ->> '$[1].openDeficiencyCount', value -> '$[1]'
-    FROM json_each(?) WHERE true
+    FROM ${JSONB_ROWS} WHERE true
     ON CONFLICT DO UPDATE SET
       is_complete = excluded.is_complete,
       is_flagged = excluded.is_flagged,

@@ -2,7 +2,7 @@ import type { SyncItemState } from "@/domain/entities";
 import type { SqlConnection, SqlValue } from "@/lib/device/adapters";
 
 import type { SyncEntity, SyncItem, SyncItemOf } from "../types";
-import { buildNodeCondition, runWithRows, selectIds, selectRecords } from "./jsonRows";
+import { buildNodeCondition, JSONB_ROWS, runWithRows, selectIds, selectRecords } from "./jsonRows";
 
 /** Its parameter is a project id, or null for every project. */
 const PROJECT_CONDITION = "project_id = coalesce(?, project_id)";
@@ -110,7 +110,7 @@ export function upsertSyncItems(sql: SqlConnection, items: readonly SyncItem[]) 
       value ->> 'sequence', value ->> 'id', value ->> 'project_id', value ->> 'entity',
       value ->> 'node_id', value ->> 'step_key', value -> 'payload', value ->> 'state',
       value ->> 'attempts', value ->> 'last_error'
-    FROM json_each(?) WHERE true
+    FROM ${JSONB_ROWS} WHERE true
     ON CONFLICT (sequence) DO UPDATE SET
       id = excluded.id,
       payload = excluded.payload,
