@@ -48,7 +48,7 @@ def select_fields(row_type: type[NamedTuple], *models: type[Base]) -> Select[*tu
 
 
 def fetch_rows(row_type: type[RowT], query: Select[*tuple[Any, ...]]) -> list[RowT]:
-    """For a query from select_fields. A NamedTuple is much faster to read than an SQLAlchemy Row."""
+    """For a query from select_fields. A NamedTuple is much faster to read than a Row."""
     db.session.flush()
     return [row_type._make(row) for row in db.session.connection().execute(query).all()]
 
