@@ -82,9 +82,10 @@ describe("a conflict", () => {
   test("shows both versions whole, with who entered them", async () => {
     await createConflict({ note: "Damper half open" });
     expect(
-      await screen.findByRole("radio", { name: /^This device, 490 CFM, You, today/ }),
+      await screen.findByRole("radio", { name: /^This device, 490 CFM, You, \w{3} \d/ }),
     ).toBeChecked();
-    const serverVersion = /^On the server, 465 CFM, Note: Damper half open, Dana Whitfield, today/;
+    const serverVersion =
+      /^On the server, 465 CFM, Note: Damper half open, Dana Whitfield, \w{3} \d/;
     expect(screen.getByRole("radio", { name: serverVersion })).not.toBeChecked();
   });
 
