@@ -56,8 +56,20 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/internal-regex": "^@(test|assets)?/",
+    },
     rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+          named: { import: true, types: "types-last" },
+        },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       // The type checker covers these, and each parses every imported package.
       "import/namespace": "off",

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { contentColumn, controlSizes, spaceScale } from "@/constants";
 
 import { AppText } from "./AppText";
+import { DividerLine } from "./DividerLine";
 import { FocusedStatusBar } from "./FocusedStatusBar";
 import { IconButton } from "./IconButton";
 import { ProgressBar } from "./ProgressBar";
 import { useThemeTokens } from "./ThemeTokensProvider";
-import { DividerLine } from "./DividerLine";
 
 interface DetailHeaderProps {
   title: string;

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+
 import { spaceScale } from "@/constants";
 
 export function FilterPillRow({ children }: { children: ReactNode }) {

@@ -7,6 +7,7 @@ import {
 } from "react-native-keyboard-controller";
 
 import { controlSizes, spaceScale } from "@/constants";
+
 import { useBottomInset } from "./useBottomInset";
 
 /** Leaves room under the caret for the KeyboardBar and the field's error message. */

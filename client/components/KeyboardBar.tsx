@@ -11,8 +11,8 @@ import { controlSizes, spaceScale } from "@/constants";
 import { AppButton } from "./AppButton";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { useThemeTokens } from "./ThemeTokensProvider";
 import { SignKey } from "./SignKey";
+import { useThemeTokens } from "./ThemeTokensProvider";
 
 interface KeyboardBarProps {
   /** Names the focused input. */

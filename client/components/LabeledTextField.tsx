@@ -2,12 +2,12 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spaceScale } from "@/constants";
+import { countCodePoints } from "@/domain/text";
 
 import { AppText } from "./AppText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { FieldFrame, getInputBoxStyle, type FieldTextProps } from "./FieldFrame";
 import { useThemeTokens } from "./ThemeTokensProvider";
-import { countCodePoints } from "@/domain/text";
 
 /** The counter appears once the text reaches this fraction of characterLimit. */
 const COUNTER_THRESHOLD = 0.8;

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { controlSizes, cornerRadii } from "@/constants";
 

@@ -1,6 +1,7 @@
+import fc from "fast-check";
+
 import { buildContent, buildStep } from "@test/support/builders/entityBuilders";
 import completionVectors from "@test/vectors/completion.json";
-import fc from "fast-check";
 
 import {
   computeItemProgress,

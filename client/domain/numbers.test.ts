@@ -1,7 +1,8 @@
+import fc from "fast-check";
+
 import { DE_DE, EN_US } from "@test/support/builders/entityBuilders";
 import formatVectors from "@test/vectors/number_format.json";
 import validityVectors from "@test/vectors/number_validity.json";
-import fc from "fast-check";
 
 import { formatDifference, formatNumber, formatNumberInput, formatPercent } from "./numberFormat";
 import { createNumberSchema, findNumberViolation, parseNumberInput } from "./numbers";

@@ -1,6 +1,6 @@
 import { buildStep } from "@test/support/builders/entityBuilders";
 
-import { findBrokenCalculation, needsNewKey, insertStep } from "./stepEdits";
+import { findBrokenCalculation, insertStep, needsNewKey } from "./stepEdits";
 
 const supply = buildStep({ step_key: "supply", unit: "CFM" });
 const exhaust = buildStep({ step_key: "exhaust" });

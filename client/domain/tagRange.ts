@@ -1,5 +1,5 @@
-import { MAX_NODES_PER_PROJECT } from "./limits";
 import { formatInteger } from "./countFormat";
+import { MAX_NODES_PER_PROJECT } from "./limits";
 
 type TagRange = { isValid: true; tags: string[] } | { isValid: false; message: string };
 

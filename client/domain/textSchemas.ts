@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { formatCount } from "./countFormat";
 import { MAX_NAME_LENGTH } from "./limits";
 import { exceedsLength, sanitiseText } from "./text";
-import { formatCount } from "./countFormat";
 
 export function describeLengthLimit(maxLength: number): string {
   return `Use at most ${formatCount(maxLength, "character")}.`;

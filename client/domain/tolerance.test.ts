@@ -1,8 +1,9 @@
+import Big from "big.js";
+import fc from "fast-check";
+
 import { buildStep, EN_US } from "@test/support/builders/entityBuilders";
 import percentVectors from "@test/vectors/percent_of_design.json";
 import toleranceVectors from "@test/vectors/tolerance.json";
-import Big from "big.js";
-import fc from "fast-check";
 
 import {
   computePercentOfDesign,

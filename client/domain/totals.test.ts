@@ -1,6 +1,7 @@
+import fc from "fast-check";
+
 import { buildStep } from "@test/support/builders/entityBuilders";
 import totalsVectors from "@test/vectors/totals.json";
-import fc from "fast-check";
 
 import { evaluateReading } from "./tolerance";
 import { computeStepTotals, EMPTY_STEP_SUMS, replaceReading } from "./totals";

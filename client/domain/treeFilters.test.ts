@@ -1,6 +1,7 @@
+import fc from "fast-check";
+
 import { buildNode } from "@test/support/builders/entityBuilders";
 import { projectTreeArbitrary } from "@test/support/builders/treeArbitraries";
-import fc from "fast-check";
 
 import { buildTree, getAncestors, getDescendants } from "./tree";
 import { EMPTY_TREE_FILTERS, filterTree, getVisibleEntries } from "./treeFilters";

@@ -1,6 +1,7 @@
+import fc from "fast-check";
+
 import { buildNode } from "@test/support/builders/entityBuilders";
 import { progressArbitrary, projectTreeArbitrary } from "@test/support/builders/treeArbitraries";
-import fc from "fast-check";
 
 import { buildTree } from "./tree";
 import { computeRollups, computeRollupUpdates, PROJECT_ROLLUP_ID } from "./treeRollups";

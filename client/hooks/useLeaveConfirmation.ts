@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
+
 import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 /** Asks before the screen closes with changes. Call allowLeaving before navigating after a save. */

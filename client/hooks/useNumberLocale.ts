@@ -1,7 +1,7 @@
 import type { NumberLocale } from "@/domain/entities";
+import { getNumberLocale } from "@/store/adapterThunks";
 
 import { useAppDispatch } from "./useAppStore";
-import { getNumberLocale } from "@/store/adapterThunks";
 
 export function useNumberLocale(): NumberLocale {
   return useAppDispatch()(getNumberLocale());

@@ -1,8 +1,8 @@
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { exceedsLength } from "@/domain/text";
+import { describeLengthLimit } from "@/domain/textSchemas";
 
 import { useFieldEntry, type FieldEntry, type StoredField } from "./useFieldEntry";
-import { describeLengthLimit } from "@/domain/textSchemas";
 
 export function useTextEntry(field: StoredField<string>): FieldEntry<string> {
   return useFieldEntry({

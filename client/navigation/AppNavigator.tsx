@@ -1,23 +1,23 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useAppSelector } from "@/hooks/useAppStore";
+import { AssignScreen } from "@/screens/Assign/AssignScreen";
 import { DeficienciesScreen } from "@/screens/Deficiencies/DeficienciesScreen";
 import { PlanUpdateScreen } from "@/screens/PlanUpdate/PlanUpdateScreen";
+import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
+import { ProjectTemplatesScreen } from "@/screens/ProjectTemplates/ProjectTemplatesScreen";
 import { ProjectTreeScreen } from "@/screens/ProjectTree/ProjectTreeScreen";
 import { ReviewScreen } from "@/screens/Review/ReviewScreen";
+import { ScheduleImportScreen } from "@/screens/ScheduleImport/ScheduleImportScreen";
 import { SignInScreen } from "@/screens/SignIn/SignInScreen";
+import { StarterTemplatesScreen } from "@/screens/StarterTemplates/StarterTemplatesScreen";
 import { SubmitScreen } from "@/screens/Submit/SubmitScreen";
 import { BalanceScreen } from "@/screens/SummarySheet/balance/BalanceScreen";
 import { SummarySheetScreen } from "@/screens/SummarySheet/SummarySheetScreen";
-import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
-import { AssignScreen } from "@/screens/Assign/AssignScreen";
-import { ProjectFormScreen } from "@/screens/ProjectForm/ProjectFormScreen";
 import { TeamScreen } from "@/screens/Team/TeamScreen";
-import { TreeEditorScreen } from "@/screens/TreeEditor/TreeEditorScreen";
 import { TemplateEditorScreen } from "@/screens/TemplateEditor/TemplateEditorScreen";
-import { StarterTemplatesScreen } from "@/screens/StarterTemplates/StarterTemplatesScreen";
-import { ProjectTemplatesScreen } from "@/screens/ProjectTemplates/ProjectTemplatesScreen";
-import { ScheduleImportScreen } from "@/screens/ScheduleImport/ScheduleImportScreen";
+import { TestRunScreen } from "@/screens/TestRun/TestRunScreen";
+import { TreeEditorScreen } from "@/screens/TreeEditor/TreeEditorScreen";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 
 import type { AppRouteParams } from "./routes";

@@ -1,6 +1,6 @@
 import { spawnSync } from "node:child_process";
 
-import { type Command, SERVER_DIRECTORY } from "./serverCommands";
+import { SERVER_DIRECTORY, type Command } from "./serverCommands";
 
 /** Runs command in the foreground, and exits this process if it fails. */
 export function runCommand(

@@ -13,11 +13,11 @@ import {
   buildMailboxCommand,
   buildServerEnvironment,
   CELERY_WORKER_COMMAND,
-  type Command,
   DEV_DIRECTORY,
   PREPARE_STORES_COMMAND,
   ROOT_DIRECTORY,
   SERVER_DIRECTORY,
+  type Command,
 } from "./serverCommands";
 
 const { DEV_API_PORT, DEV_METRO_PORT, DEV_PREVIEW_PORT, DEV_MAILBOX_PORT, DEV_SMTP_PORT } =

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
+
 import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
-import { type ContractFixture, describeContract } from "./describeContract";
+
+import { describeContract, type ContractFixture } from "./describeContract";
 
 async function referToNewPhoto({ device, node }: ContractFixture): Promise<string> {
   const photoId = randomUUID();

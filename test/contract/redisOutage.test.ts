@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { type AddressInfo, createServer, type Socket } from "node:net";
+import { createServer, type AddressInfo, type Socket } from "node:net";
 
 import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
 import { startTestServer, type TestServer } from "@test/support/server/TestServer";
 
-import { type ContractFixture, createContractFixture } from "./describeContract";
+import { createContractFixture, type ContractFixture } from "./describeContract";
 
 let server: TestServer;
 let fixture: ContractFixture;

@@ -1,3 +1,4 @@
+import { pressButton } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import { downloadProject, openTreeRow } from "@test/support/playwright/projectActions";
 import { getReadingRow, openReview } from "@test/support/playwright/reviewActions";
@@ -5,7 +6,6 @@ import { openSheet, typeColumn } from "@test/support/playwright/sheetActions";
 import { syncNow } from "@test/support/playwright/syncActions";
 import { capturePhoto, reportDeficiency } from "@test/support/playwright/testRunActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
-import { pressButton } from "@test/support/playwright/controlActions";
 
 const TAGS = ["SD-1", "SD-2", "SD-3", "SD-4", "SD-5"];
 const INITIAL_READINGS = [210, 270, 300, 330, 360];

@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
@@ -5,7 +7,6 @@ import {
   openTreeRow,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import type { Page } from "@playwright/test";
 
 const STEPS = Array.from({ length: 200 }, (_, index) => ({ label: `Reading ${index + 1}` }));
 

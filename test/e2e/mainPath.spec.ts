@@ -1,3 +1,4 @@
+import { pressButton } from "@test/support/playwright/controlActions";
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject, openTreeRow } from "@test/support/playwright/projectActions";
 import { getReadingRow, openReview } from "@test/support/playwright/reviewActions";
@@ -6,7 +7,6 @@ import { addNumberStep } from "@test/support/playwright/templateActions";
 import type { TestDevice } from "@test/support/playwright/TestDevice";
 import { addNodes, openEditorRow } from "@test/support/playwright/treeEditorActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
-import { pressButton } from "@test/support/playwright/controlActions";
 
 const PROJECT_NAME = "Harbor Point Offices";
 

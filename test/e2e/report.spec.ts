@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
+
+import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
@@ -8,11 +10,10 @@ import {
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
 import { getReadingRow } from "@test/support/playwright/reviewActions";
-import { syncNow } from "@test/support/playwright/syncActions";
-import type { TestServer } from "@test/support/server/TestServer";
-import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { chooseScheduleFile } from "@test/support/playwright/scheduleImportActions";
+import { syncNow } from "@test/support/playwright/syncActions";
 import { enterAirflow } from "@test/support/playwright/testRunActions";
+import type { TestServer } from "@test/support/server/TestServer";
 
 const SCHEDULE = ["AHU,Tag,Airflow (CFM)", "AHU-1,SD-1,400", "AHU-1,SD-2,1000", "AHU-1,SD-3,500"];
 // 52.25% and 110.05% are ties, which floating point or rounding to even would get wrong.

@@ -1,4 +1,6 @@
 import type { Page } from "@playwright/test";
+
+import { pressDialogButton } from "@test/support/playwright/controlActions";
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject } from "@test/support/playwright/projectActions";
 import {
@@ -7,9 +9,8 @@ import {
   selectReviewFilter,
 } from "@test/support/playwright/reviewActions";
 import { syncNow } from "@test/support/playwright/syncActions";
-import type { TestNode, TestProject } from "@test/support/seed/TestProject";
-import { pressDialogButton } from "@test/support/playwright/controlActions";
 import { enterAirflow } from "@test/support/playwright/testRunActions";
+import type { TestNode, TestProject } from "@test/support/seed/TestProject";
 
 interface ReviewFixtures {
   /** AHU-1 holds SD-1, which reads 500 of 500 CFM. */

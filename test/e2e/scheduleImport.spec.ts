@@ -1,12 +1,12 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
   openProject,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { chooseScheduleFile } from "@test/support/playwright/scheduleImportActions";
 
 const HEADER = "AHU;Tag;Max CFM;Min CFM";

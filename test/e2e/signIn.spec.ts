@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+
 import { expect, test } from "@test/support/playwright/fixtures";
 
 async function requestCode(page: Page, email: string) {

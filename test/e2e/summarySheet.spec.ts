@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject } from "@test/support/playwright/projectActions";
 import { getCell, moveMouseTo, openSheet, typeColumn } from "@test/support/playwright/sheetActions";

@@ -2,8 +2,8 @@ import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject, openTreeRow } from "@test/support/playwright/projectActions";
 import { syncNow } from "@test/support/playwright/syncActions";
 import type { TestDevice } from "@test/support/playwright/TestDevice";
-import type { TestNode, TestProject } from "@test/support/seed/TestProject";
 import { enterAirflow } from "@test/support/playwright/testRunActions";
+import type { TestNode, TestProject } from "@test/support/seed/TestProject";
 
 interface SyncFixtures {
   seeded: { project: TestProject; item: TestNode };

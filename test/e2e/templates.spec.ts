@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
+import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
@@ -11,7 +12,6 @@ import {
 import { addNumberStep, getStepRow } from "@test/support/playwright/templateActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 
 async function listTemplates(author: TestUser) {
   const { data } = await author.api.GET("/templates");

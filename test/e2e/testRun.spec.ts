@@ -1,9 +1,9 @@
 import { expect, test as base } from "@test/support/playwright/fixtures";
 import { downloadProject, openProject, openTreeRow } from "@test/support/playwright/projectActions";
+import type { DeviceOptions, TestDevice } from "@test/support/playwright/TestDevice";
 import { capturePhoto } from "@test/support/playwright/testRunActions";
 import { AIRFLOW_STEP } from "@test/support/seed/TestOrganisation";
 import type { TestProject } from "@test/support/seed/TestProject";
-import type { DeviceOptions, TestDevice } from "@test/support/playwright/TestDevice";
 
 const PROJECT_NAME = "Harbor Point Offices";
 

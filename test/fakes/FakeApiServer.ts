@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import type { Account, ResponseContent } from "@/domain/entities";
 
-import type { FirstAuthor, SeedServer } from "../support/seed/SeedServer";
-import { TestOrganisation } from "../support/seed/TestOrganisation";
 import { ACCOUNT_ROUTES, readToken } from "./accountRoutes";
 import { AUTHOR_ROUTES } from "./authorRoutes";
 import { createJsonResponse, type FakeRoutes } from "./fakeRoute";
-import { advanceTimestamp, FakeApiError, type FakeProject, FakeState } from "./fakeState";
+import { advanceTimestamp, FakeApiError, FakeState, type FakeProject } from "./fakeState";
 import { PHOTO_ROUTES } from "./photoRoutes";
 import { PULL_ROUTES } from "./pullRoutes";
 import { PUSH_ROUTES } from "./pushRoute";
+import type { FirstAuthor, SeedServer } from "../support/seed/SeedServer";
+import { TestOrganisation } from "../support/seed/TestOrganisation";
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 

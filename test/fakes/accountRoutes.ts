@@ -3,8 +3,8 @@ import { randomInt, randomUUID } from "node:crypto";
 import type { Account } from "@/domain/entities";
 
 import {
-  type AuthenticatedRequest,
   createJsonResponse,
+  type AuthenticatedRequest,
   type FakeRequest,
   type FakeRoutes,
 } from "./fakeRoute";

@@ -2,8 +2,9 @@
 import { randomUUID } from "node:crypto";
 
 import { buildStep } from "@test/support/builders/entityBuilders";
-import { type AuthenticatedRequest, createJsonResponse, type FakeRoutes } from "./fakeRoute";
-import { advanceTimestamp, type FakeProject, type Schemas, summariseProject } from "./fakeState";
+
+import { createJsonResponse, type AuthenticatedRequest, type FakeRoutes } from "./fakeRoute";
+import { advanceTimestamp, summariseProject, type FakeProject, type Schemas } from "./fakeState";
 
 async function saveTemplateVersion({ state, request, user, pathIds }: AuthenticatedRequest) {
   const { name, work_type, steps } = await request.json();

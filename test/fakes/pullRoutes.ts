@@ -3,12 +3,12 @@ import { EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
 import type { AuthenticatedRequest, FakeRoutes } from "./fakeRoute";
 import {
   canReadProject,
+  formatDownloadKey,
+  summariseProject,
   type Changed,
   type FakeProject,
   type FakeResponse,
-  formatDownloadKey,
   type Schemas,
-  summariseProject,
 } from "./fakeState";
 
 const RESPONSE_DEFAULTS: Record<string, unknown> = {

@@ -2,7 +2,7 @@ import type { Account } from "@/domain/entities";
 import { MAX_PUSH_BATCH_SIZE } from "@/domain/limits";
 
 import type { AuthenticatedRequest, FakeRoutes } from "./fakeRoute";
-import { FakeApiError, type FakeState, requireWriteAccess, type Schemas } from "./fakeState";
+import { FakeApiError, requireWriteAccess, type FakeState, type Schemas } from "./fakeState";
 import { applyResponseItem } from "./responseItems";
 import { applyNodeItem, applySubmitItem } from "./treeItems";
 

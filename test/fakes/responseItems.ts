@@ -1,4 +1,4 @@
-import { type Account, EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
+import { EMPTY_RESPONSE_CONTENT, type Account } from "@/domain/entities";
 import { findResponseViolation, isContentEqual, sanitiseResponseContent } from "@/domain/responses";
 
 import {

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import type { ResponseContent } from "@/domain/entities";
+import { pressButton, pressDialogButton } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import { selectProjectCardAction } from "@test/support/playwright/projectActions";
 import {
@@ -9,9 +11,6 @@ import {
 } from "@test/support/playwright/reviewActions";
 import { AIRFLOW_STEP, type TestOrganisation } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
-
-import type { ResponseContent } from "@/domain/entities";
-import { pressButton, pressDialogButton } from "@test/support/playwright/controlActions";
 
 async function seedSubmittedProject(organisation: TestOrganisation, technician: TestUser) {
   const template = await organisation.createTemplate({

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { PHONE_VIEWPORT } from "@test/support/playwright/captureScreen";
+import { pressButton } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import { downloadProject, openTreeRow } from "@test/support/playwright/projectActions";
 import { getCell, openSheet } from "@test/support/playwright/sheetActions";
@@ -10,7 +11,6 @@ import {
   type TestOrganisation,
 } from "@test/support/seed/TestOrganisation";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { pressButton } from "@test/support/playwright/controlActions";
 
 const SYSTEM_NAME = "AHU-1 supply air";
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };

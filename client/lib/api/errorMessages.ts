@@ -1,7 +1,7 @@
+import { formatInteger } from "@/domain/countFormat";
 import { MAX_NODES_PER_PROJECT, MAX_PHOTOS_PER_RESPONSE, MAX_TREE_DEPTH } from "@/domain/limits";
 
-import { type Failure, toFailure } from "./apiError";
-import { formatInteger } from "@/domain/countFormat";
+import { toFailure, type Failure } from "./apiError";
 
 export const PHOTO_LIMIT_MESSAGE = `A step can have up to ${MAX_PHOTOS_PER_RESPONSE} photos.`;
 

@@ -1,4 +1,4 @@
-import { type DisplayedResponse, EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
+import { EMPTY_RESPONSE_CONTENT, type DisplayedResponse } from "@/domain/entities";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import { selectResponseRecords } from "./repositories/responseRepository";

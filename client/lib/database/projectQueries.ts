@@ -1,6 +1,6 @@
-import { type DisplayedResponse, EMPTY_RESPONSE_CONTENT } from "@/domain/entities";
+import { EMPTY_RESPONSE_CONTENT, type DisplayedResponse } from "@/domain/entities";
 import { isContentEqual } from "@/domain/responses";
-import { buildTree, type EquipmentTree, getDescendants } from "@/domain/tree";
+import { buildTree, getDescendants, type EquipmentTree } from "@/domain/tree";
 import type { SqlConnection } from "@/lib/device/adapters";
 
 import { readNodes, toDisplayedNodes } from "./displayedNodes";

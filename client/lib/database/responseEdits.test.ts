@@ -11,8 +11,8 @@ import {
   countSubtreeResponses,
   listDeficiencies,
   removePhoto,
-  type ResponseEdit,
   saveResponseEdits,
+  type ResponseEdit,
 } from ".";
 import { getUserDirectory } from "./filePaths";
 

@@ -1,6 +1,6 @@
 import {
-  type DisplayedResponse,
   EMPTY_RESPONSE_CONTENT,
+  type DisplayedResponse,
   type EntryMethod,
   type ResponseContent,
   type Step,
@@ -19,9 +19,9 @@ import { findAffectedSteps, updateEditedProgress } from "./editedProgress";
 import { EditRefusedError } from "./editRefusedError";
 import { requireDownloadedProject } from "./repositories/projectRepository";
 import {
-  type OwnRevisionRange,
   selectOwnRevisionRanges,
   selectResponseRecords,
+  type OwnRevisionRange,
 } from "./repositories/responseRepository";
 import { selectSyncItems, upsertSyncItems } from "./repositories/syncItemRepository";
 import { selectPinnedVersions } from "./repositories/templateRepository";

@@ -3,9 +3,9 @@ import type { SqlConnection } from "@/lib/device/adapters";
 
 import {
   applyNodeChange,
-  type NodesById,
   overlayNodeItems,
   toDisplayedNodes,
+  type NodesById,
 } from "./displayedNodes";
 import { readResponses } from "./displayedResponses";
 import { findAffectedSteps, updateEditedProgress } from "./editedProgress";

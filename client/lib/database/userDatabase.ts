@@ -1,6 +1,6 @@
 import type { AppAdapters } from "@/lib/device/adapters";
 
-import { type ConnectionQueue, createConnectionQueue } from "./connectionQueue";
+import { createConnectionQueue, type ConnectionQueue } from "./connectionQueue";
 import { getUserDirectory } from "./filePaths";
 import { migrateDatabase } from "./migrations";
 

@@ -1,10 +1,5 @@
 import { readFileSync } from "node:fs";
 
-import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
-import { createOutletScenario } from "@test/support/device/outletScenario";
-import { getStep } from "@test/support/seed/TestProject";
-import { createTestAdapters } from "@test/support/device/testAdapters";
-
 import {
   addPhoto,
   discardSyncItem,
@@ -15,6 +10,10 @@ import {
   saveResponseEdits,
 } from "@/lib/database";
 import { MAX_ATTEMPTS } from "@/lib/database/syncItems";
+import { SAMPLE_JPEG } from "@test/support/device/nodeFileStorage";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { createTestAdapters } from "@test/support/device/testAdapters";
+import { getStep } from "@test/support/seed/TestProject";
 
 import { downloadProject, getPhotoUri, pullChanges, runSync } from ".";
 

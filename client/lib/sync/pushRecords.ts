@@ -11,9 +11,9 @@ import type { SyncItemOf } from "@/lib/database/types";
 
 import { toPushItem } from "./pushItems";
 import { recordPushReply } from "./pushResults";
-import { type PushRun, toRefusal } from "./pushRun";
+import { toRefusal, type PushRun } from "./pushRun";
 import { startRequest } from "./startRequest";
-import { type PushItem, type PushReply, sendPushItems } from "./syncRequests";
+import { sendPushItems, type PushItem, type PushReply } from "./syncRequests";
 
 /** Set by a timeout, so that the next sync starts with smaller batches. */
 const BATCH_LIMIT_KEY = "sync.batchLimit";

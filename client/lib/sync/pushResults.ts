@@ -10,7 +10,7 @@ import { formatResponseKey, indexByResponseKey, listNodeIds } from "@/lib/databa
 import type { NodeSyncItem, ResponseSyncItem, SyncItem } from "@/lib/database/types";
 import type { SqlConnection } from "@/lib/device/adapters";
 
-import { type Acknowledgement, acknowledgeNodes, acknowledgeResponses } from "./acknowledgements";
+import { acknowledgeNodes, acknowledgeResponses, type Acknowledgement } from "./acknowledgements";
 import { countRefusal, type PushRun } from "./pushRun";
 import type { PushReply, PushResult } from "./syncRequests";
 

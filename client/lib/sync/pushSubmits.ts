@@ -11,7 +11,7 @@ import {
 import type { Refusal, SubmitSyncItem } from "@/lib/database/types";
 
 import { toPushItem } from "./pushItems";
-import { type PushRun, toRefusal } from "./pushRun";
+import { toRefusal, type PushRun } from "./pushRun";
 import { sendPushItems } from "./syncRequests";
 
 function claimSubmit(run: PushRun): Promise<SubmitSyncItem | undefined> {

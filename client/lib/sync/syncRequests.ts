@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type ApiCall, createApiClient } from "@/lib/api/apiClient";
+import { createApiClient, type ApiCall } from "@/lib/api/apiClient";
 import { ApiError, readFileReply } from "@/lib/api/apiError";
 import { runWithTimeout } from "@/lib/api/requestTimeout";
 import type { components } from "@/lib/api/schema.generated";

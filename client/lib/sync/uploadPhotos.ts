@@ -7,7 +7,7 @@ import {
 } from "@/lib/database/repositories/syncItemRepository";
 import type { PhotoSyncItem, Refusal } from "@/lib/database/types";
 
-import { countRefusal, type PushRun, toRefusal } from "./pushRun";
+import { countRefusal, toRefusal, type PushRun } from "./pushRun";
 import { sendPhoto } from "./syncRequests";
 
 /** Resolves to null once the server holds the file. */

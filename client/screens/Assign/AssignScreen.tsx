@@ -16,20 +16,20 @@ import {
 } from "@/components";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
+import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
 import { selectIsOnline } from "@/store/device";
 import { useListAssigneesQuery, useReplaceAssigneesMutation } from "@/store/projects/projectsApi";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { useListTeamQuery, type TeamMember } from "@/store/team/teamApi";
 
-import { InviteSheet } from "../shared/team/InviteSheet";
-import { MemberList } from "../shared/team/MemberList";
 import { AssigneeCard } from "./AssigneeCard";
 import { describeAssignment } from "./describeAssignment";
 import { useAssigneeSelection } from "./useAssigneeSelection";
-import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
-import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
+import { InviteSheet } from "../shared/team/InviteSheet";
+import { MemberList } from "../shared/team/MemberList";
 
 /** Technicians come first. A deactivated member is listed only to be removed. */
 function listCandidates(members: TeamMember[], assignedIds: string[]): TeamMember[] {

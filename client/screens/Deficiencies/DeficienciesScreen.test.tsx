@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton } from "@test/support/screens/screenActions";
 import { renderTestRun } from "@test/support/screens/renderTestRun";
+import { pressButton } from "@test/support/screens/screenActions";
 
 const STEPS = [{ label: "Airflow" }, { label: "Amps" }];
 const RESPONSES = {

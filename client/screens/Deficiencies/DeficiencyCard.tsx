@@ -6,8 +6,8 @@ import { spaceScale } from "@/constants";
 import { getNodeFullName } from "@/domain/nodeNames";
 import { formatDateTime } from "@/domain/timeFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
+import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import type { ListedDeficiency } from "@/store/openProject/deficiencyThunks";
 import { selectNodeVersion, selectTree } from "@/store/openProject/selectors";
 

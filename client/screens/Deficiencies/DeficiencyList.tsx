@@ -16,11 +16,11 @@ import { spaceScale } from "@/constants";
 import type { DeficiencyStatus } from "@/domain/entities";
 import { DEFICIENCY_STATUS_LABELS } from "@/domain/labels";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { loadDeficiencies } from "@/store/openProject/deficiencyThunks";
 import { selectProject } from "@/store/projects/projectsSlice";
 
 import { DeficiencyCard } from "./DeficiencyCard";
-import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 const STATUS_FILTERS = [null, "open", "corrected"] as const;
 

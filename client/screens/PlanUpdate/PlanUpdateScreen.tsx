@@ -14,14 +14,13 @@ import {
 } from "@/components";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { describeError } from "@/lib/api/errorMessages";
 import type { PlanUpdate } from "@/lib/database";
 import type { AppScreenProps } from "@/navigation/routes";
+import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { confirmPlanUpdates, loadPlanUpdates } from "@/store/projects/statusThunks";
-
-import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
-import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function PlanUpdateScreen({ navigation, route }: AppScreenProps<"PlanUpdate">) {
   const { projectId } = route.params;

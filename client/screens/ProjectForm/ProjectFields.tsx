@@ -2,10 +2,10 @@ import type { Control } from "react-hook-form";
 
 import { SurfaceCard, WORK_TYPE_OPTIONS } from "@/components";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
-
-import { FormTextField } from "@/screens/shared/forms/FormTextField";
-import type { ProjectFormValues } from "./projectFormSchema";
 import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
+
+import type { ProjectFormValues } from "./projectFormSchema";
 
 interface ProjectFieldsProps {
   control: Control<ProjectFormValues>;

@@ -14,17 +14,17 @@ import {
   useToast,
 } from "@/components";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useAppStore";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
+import { createUuid } from "@/store/adapterThunks";
 import { selectIsOnline } from "@/store/device";
 import { useCreateProjectMutation, useUpdateProjectMutation } from "@/store/projects/projectsApi";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { startDownload } from "@/store/sync/syncThunks";
 
 import { ProjectFields } from "./ProjectFields";
-import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 import { projectFormSchema, type ProjectFormValues } from "./projectFormSchema";
-import { createUuid } from "@/store/adapterThunks";
 
 export function ProjectFormScreen({ navigation, route }: AppScreenProps<"ProjectForm">) {
   const { projectId } = route.params;

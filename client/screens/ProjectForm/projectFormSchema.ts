@@ -1,4 +1,5 @@
 import { z } from "zod";
+
 import { WORK_TYPES } from "@/domain/entities";
 import { createTextSchema } from "@/domain/textSchemas";
 

@@ -1,12 +1,11 @@
 import { AppButton, BottomSheet, InlineNotice, useToast } from "@/components";
 import { describeError } from "@/lib/api/errorMessages";
+import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
+import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 import {
   useUpdateProjectVersionsMutation,
   type ProjectTemplate,
 } from "@/store/templates/templatesApi";
-
-import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
-import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 
 interface VersionUpdateSheetProps {
   projectId: string;

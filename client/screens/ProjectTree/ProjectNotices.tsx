@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { InlineNotice } from "@/components";
 import { spaceScale } from "@/constants";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 import { describeErrorCode } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
 import { cancelQueuedSubmit, clearSubmitRefusal } from "@/store/projects/statusThunks";
-import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 type Notice = ComponentProps<typeof InlineNotice>;
 

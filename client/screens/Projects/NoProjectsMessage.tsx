@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyListMessage } from "@/components";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
+import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 import { selectIsAuthor } from "@/store/session/sessionSlice";
 import { selectSyncState } from "@/store/sync/syncSlice";
 import { loadAttachableTemplates } from "@/store/templates/templateThunks";
-import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 
 interface NoProjectsMessageProps {
   isFiltered: boolean;

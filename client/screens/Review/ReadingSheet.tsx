@@ -10,11 +10,12 @@ import {
   VerdictChip,
 } from "@/components";
 import { spaceScale } from "@/constants";
+import { isNumericStep } from "@/domain/calculations";
 import { formatQuantity } from "@/domain/numberFormat";
 import { describeTolerance } from "@/domain/tolerance";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
+import { DeficiencyChip, formatDeficiencyTitle } from "@/screens/shared/project/DeficiencyChip";
 import type { ReviewItem, ReviewReading } from "@/store/review/reviewApi";
 
 import { ReadingHistory } from "./ReadingHistory";
@@ -24,7 +25,6 @@ import {
   getEvaluation,
   getItemTitle,
 } from "./readingText";
-import { isNumericStep } from "@/domain/calculations";
 
 interface ReadingSheetProps {
   projectId: string;

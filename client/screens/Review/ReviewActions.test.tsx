@@ -1,7 +1,7 @@
-import { screen, act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { renderReview } from "@test/support/screens/renderReview";
 import { buildReviewItem } from "@test/support/builders/reviewBuilders";
+import { renderReview } from "@test/support/screens/renderReview";
 import { confirmDialog, pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 describe("Mark complete", () => {

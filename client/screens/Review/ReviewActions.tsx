@@ -9,13 +9,13 @@ import {
   useToast,
 } from "@/components";
 import { formatCount, formatInteger } from "@/domain/countFormat";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import {
   useCompleteProjectMutation,
   useReopenProjectMutation,
   type ReviewCounts,
   type ReviewPage,
 } from "@/store/review/reviewApi";
-import { useErrorToast } from "@/hooks/useErrorToast";
 
 interface ReviewActionsProps {
   page: ReviewPage;

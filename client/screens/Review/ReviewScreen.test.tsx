@@ -1,15 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 
+import type { ReviewReading, ReviewRevision } from "@/store/review/reviewApi";
 import { buildStep } from "@test/support/builders/entityBuilders";
-import { renderReview, REVIEW_ROUTE } from "@test/support/screens/renderReview";
 import {
   buildReading,
   buildReviewItem,
   buildRevision,
 } from "@test/support/builders/reviewBuilders";
+import { renderReview, REVIEW_ROUTE } from "@test/support/screens/renderReview";
 import { pressButton, pressControl } from "@test/support/screens/screenActions";
-
-import type { ReviewReading, ReviewRevision } from "@/store/review/reviewApi";
 
 const HISTORY_ROUTE = "GET /projects/:id/nodes/:id/steps/:id/history";
 

@@ -2,10 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { screen, waitFor } from "@testing-library/react-native";
 
+import type { ProjectReport } from "@/store/review/reportThunks";
 import { renderReview } from "@test/support/screens/renderReview";
 import { pressButton } from "@test/support/screens/screenActions";
-
-import type { ProjectReport } from "@/store/review/reportThunks";
 
 const POLL_TIMEOUT = { timeout: 10_000 };
 const REPORT: ProjectReport = {

@@ -1,9 +1,9 @@
 import { formatCount } from "@/domain/countFormat";
+import { describeAnswer } from "@/domain/describeAnswer";
 import type { NumberLocale, ReadingEvaluation, Step } from "@/domain/entities";
 import { formatNumber, formatQuantity } from "@/domain/numberFormat";
 import { formatDateTime } from "@/domain/timeFormat";
 import type { ReviewItem, ReviewReading, ReviewRevision } from "@/store/review/reviewApi";
-import { describeAnswer } from "@/domain/describeAnswer";
 
 export interface ReadingValue {
   /** Null if the step has no answer. */

@@ -1,6 +1,6 @@
 import { useConfirmation, useToast } from "@/components";
-import { useRestoreNodeMutation, type ReviewGroup } from "@/store/review/reviewApi";
 import { useErrorToast } from "@/hooks/useErrorToast";
+import { useRestoreNodeMutation, type ReviewGroup } from "@/store/review/reviewApi";
 
 export function useRestoreNode(projectId: string): (group: ReviewGroup) => Promise<void> {
   const confirm = useConfirmation();

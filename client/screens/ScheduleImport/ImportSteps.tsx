@@ -14,6 +14,7 @@ import {
 } from "@/components";
 import { formatCount } from "@/domain/countFormat";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 import { toFailure } from "@/lib/api/apiError";
 import type { PickedDocument } from "@/lib/device/adapters";
 import {
@@ -27,7 +28,6 @@ import { describeImportError, describeOutcome } from "./describeImport";
 import { ImportHeader } from "./ImportHeader";
 import { MappingForm } from "./MappingForm";
 import { PreviewList } from "./PreviewList";
-import { useLeaveConfirmation } from "@/hooks/useLeaveConfirmation";
 
 interface ImportStepsProps {
   projectId: string;

@@ -13,9 +13,9 @@ import { compareNames } from "@/domain/text";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import type { PickedDocument } from "@/lib/device/adapters";
 import type { ScheduleOptions, SchedulePreview } from "@/store/scheduleImportApi";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 import { ColumnFields } from "./ColumnFields";
-import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 const KIND_OPTIONS = [
   { value: "equipment", label: "Equipment" },

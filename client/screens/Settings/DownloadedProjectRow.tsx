@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { IconButton, ListRow, useConfirmation, useToast } from "@/components";
 import { formatByteCount, formatCount } from "@/domain/countFormat";
 import { useAppDispatch } from "@/hooks/useAppStore";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import type { DeviceProject } from "@/lib/database";
 import { removeDownload } from "@/store/projects/projectThunks";
-import { useErrorToast } from "@/hooks/useErrorToast";
 
 interface DownloadedProjectRowProps {
   project: DeviceProject;

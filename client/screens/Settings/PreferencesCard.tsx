@@ -10,8 +10,8 @@ import {
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
-import { savePreferences, selectPreferences, type Preferences } from "@/store/preferences";
 import { useReportingDispatch } from "@/hooks/useReportingDispatch";
+import { savePreferences, selectPreferences, type Preferences } from "@/store/preferences";
 
 const APPEARANCE_OPTIONS = createSelectOptions<Preferences["appearance"]>({
   system: "System",

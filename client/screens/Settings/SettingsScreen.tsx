@@ -15,16 +15,16 @@ import {
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { ROLE_LABELS } from "@/domain/labels";
+import { useAccount } from "@/hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { TabScreenProps } from "@/navigation/routes";
-import { selectIsOnline } from "@/store/device";
-import { useAccount } from "@/hooks/useAccount";
-
 import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
+import { getAppVersion } from "@/store/adapterThunks";
+import { selectIsOnline } from "@/store/device";
+
 import { PreferencesCard } from "./PreferencesCard";
 import { SignOutRow } from "./SignOutRow";
 import { StorageSection } from "./StorageSection";
-import { getAppVersion } from "@/store/adapterThunks";
 
 export function SettingsScreen({ navigation }: TabScreenProps<"Settings">) {
   const dispatch = useAppDispatch();

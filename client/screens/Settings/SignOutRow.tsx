@@ -3,8 +3,8 @@ import { useState } from "react";
 import { ListRow, useConfirmation, type ConfirmationOptions } from "@/components";
 import { formatCount } from "@/domain/countFormat";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { countUnsyncedData, signOut, type UnsyncedData } from "@/store/session/sessionThunks";
 import { useErrorToast } from "@/hooks/useErrorToast";
+import { countUnsyncedData, signOut, type UnsyncedData } from "@/store/session/sessionThunks";
 
 function buildConfirmation({ changeCount, draftCount }: UnsyncedData): ConfirmationOptions {
   if (changeCount + draftCount === 0) {

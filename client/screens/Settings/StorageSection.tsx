@@ -3,14 +3,14 @@ import { Fragment } from "react";
 import { DividerLine, InlineNotice, ListRow, SectionHeading, SurfaceCard } from "@/components";
 import { formatByteCount } from "@/domain/countFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 import { selectFreeByteCount } from "@/store/device";
 import { selectProjects } from "@/store/projects/projectsSlice";
 import { measureStorage } from "@/store/projects/storageThunks";
 
-import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 import { DownloadedProjectRow } from "./DownloadedProjectRow";
-import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 export function StorageSection() {
   // Measuring reads every project, so it must not follow each sync while the tab is hidden.

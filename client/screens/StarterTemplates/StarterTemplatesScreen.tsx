@@ -28,9 +28,9 @@ import {
   useAddStarterTemplatesMutation,
   useListStarterTemplatesQuery,
 } from "@/store/templates/templatesApi";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 import { StarterRow } from "./StarterRow";
-import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 export function StarterTemplatesScreen({ navigation }: AppScreenProps<"StarterTemplates">) {
   const showToast = useToast();

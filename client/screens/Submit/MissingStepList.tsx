@@ -8,8 +8,8 @@ import { formatCount } from "@/domain/countFormat";
 import { getNodePath, getNodeTitle } from "@/domain/nodeNames";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { STEP_INPUT_ICONS } from "@/screens/shared/templates/stepInputIcons";
-import { selectTree } from "@/store/openProject/selectors";
 import type { MissingSteps } from "@/store/openProject/missingSteps";
+import { selectTree } from "@/store/openProject/selectors";
 
 interface MissingStepListProps {
   projectId: string;

@@ -15,19 +15,19 @@ import {
   StatTileCard,
 } from "@/components";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useErrorToast } from "@/hooks/useErrorToast";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { describeError } from "@/lib/api/errorMessages";
 import type { DeviceProject } from "@/lib/database";
 import type { AppScreenProps } from "@/navigation/routes";
 import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { selectIsOnline } from "@/store/device";
+import { loadMissingSteps } from "@/store/openProject/missingSteps";
 import { selectProject } from "@/store/projects/projectsSlice";
 import { submitProject } from "@/store/projects/statusThunks";
 
 import { MissingStepList } from "./MissingStepList";
-import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
-import { useErrorToast } from "@/hooks/useErrorToast";
-import { loadMissingSteps } from "@/store/openProject/missingSteps";
 
 export function SubmitScreen({ route }: AppScreenProps<"Submit">) {
   const { projectId } = route.params;

@@ -1,13 +1,13 @@
-import { buildStep } from "@test/support/builders/entityBuilders";
-import { renderSheet } from "@test/support/screens/renderSheet";
-import { pressButton, typeInInput } from "@test/support/screens/screenActions";
-import { AIRFLOW, buildServerResponse, PROJECT_ID } from "@test/support/device/seededDatabase";
-import { createConflict } from "@test/support/device/seedSheet";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 
 import { queueSubmit } from "@/lib/database";
 import { upsertServerResponses } from "@/lib/database/repositories/responseRepository";
+import { buildStep } from "@test/support/builders/entityBuilders";
+import { AIRFLOW, buildServerResponse, PROJECT_ID } from "@test/support/device/seededDatabase";
+import { createConflict } from "@test/support/device/seedSheet";
+import { renderSheet } from "@test/support/screens/renderSheet";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 const NOT_APPLICABLE = { na: true, na_reason: "No access" };
 

@@ -1,7 +1,8 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
 import { buildStep } from "@test/support/builders/entityBuilders";
 import { renderSheet } from "@test/support/screens/renderSheet";
 import { pressButton, typeInInput } from "@test/support/screens/screenActions";
-import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const mockCommittedIds = new Set();
 

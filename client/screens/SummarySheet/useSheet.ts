@@ -8,10 +8,10 @@ import type { ValueColumn } from "@/store/summarySheet/cells";
 import { getFillWrites, type FillRequest } from "@/store/summarySheet/fillThunks";
 import type { SheetTab } from "@/store/summarySheet/sheetTabs";
 
+import { useLockedCellNotice } from "./entry/useLockedCellNotice";
+import { useFillActions, useFillPreview } from "./fill/useFill";
 import type { GridEvents } from "./grid/GridContext";
 import { isSameColumn } from "./selection";
-import { useFillActions, useFillPreview } from "./fill/useFill";
-import { useLockedCellNotice } from "./entry/useLockedCellNotice";
 import { useSheetSelection } from "./useSheetSelection";
 
 /** The selection and Fill state of a sheet, and what a press on the grid does in each mode. */

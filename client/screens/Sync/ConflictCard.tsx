@@ -5,14 +5,14 @@ import { AppButton, AppText, StatusChip, SurfaceCard } from "@/components";
 import { spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-import { type ConflictSide, mergeConflict, type ResponseConflict } from "@/lib/database";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
+import { mergeConflict, type ConflictSide, type ResponseConflict } from "@/lib/database";
 import { PhotoStrip } from "@/screens/shared/photos/PhotoStrip";
 import { pickConflict } from "@/store/sync/queueThunks";
 
 import { ConflictVersion } from "./ConflictVersion";
 import { describeDetails, describeTarget, describeValue } from "./describeSyncItems";
 import { PhotoChoiceSheet } from "./PhotoChoiceSheet";
-import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 const SIDES: ConflictSide[] = ["device", "server"];
 /** Text above this length needs the card's full width, and does not fit in a button. */

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { InlineNotice, ListRow, SurfaceCard } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 import { describeErrorCode } from "@/lib/api/errorMessages";
 import type { ProjectSyncQueue } from "@/lib/database";
 import { cancelQueuedSubmit } from "@/store/projects/statusThunks";
 
 import { countQueueItems } from "./queueRows";
-import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 interface ProjectQueueStatusProps {
   queue: ProjectSyncQueue;

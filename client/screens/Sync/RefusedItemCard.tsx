@@ -3,20 +3,20 @@ import { StyleSheet, View } from "react-native";
 import {
   AppButton,
   AppText,
-  type IconName,
   IconTile,
   SurfaceCard,
   useConfirmation,
+  type IconName,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 import { describeErrorCode } from "@/lib/api/errorMessages";
 import type { RefusedSyncItem, SyncEntity } from "@/lib/database";
 import { discardFailedItem, loadDependants, retryFailedItems } from "@/store/sync/queueThunks";
 
 import { describeChange, describeTarget, describeValue } from "./describeSyncItems";
-import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 const MAX_LISTED_CHANGES = 30;
 

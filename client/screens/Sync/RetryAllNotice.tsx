@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import { InlineNotice } from "@/components";
 import { spaceScale } from "@/constants";
 import { formatCount } from "@/domain/countFormat";
+import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 import type { ProjectSyncQueue } from "@/lib/database";
 import { retryFailedItems } from "@/store/sync/queueThunks";
 
 import { countQueueItems, listFailedItems } from "./queueRows";
-import { useReportingDispatch } from "@/hooks/useReportingDispatch";
 
 interface RetryAllNoticeProps {
   queue: ProjectSyncQueue;

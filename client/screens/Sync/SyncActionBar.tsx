@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionBar, AppButton, AppText, ProgressBar } from "@/components";
 import { spaceScale } from "@/constants";
+import { formatInteger } from "@/domain/countFormat";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import type { SyncProgress } from "@/lib/sync";
 import { selectSyncState } from "@/store/sync/syncSlice";
 import { syncNow } from "@/store/sync/syncThunks";
-import { formatInteger } from "@/domain/countFormat";
 
 const PHASE_LABELS: Record<SyncProgress["phase"], string> = {
   push: "Sending changes",

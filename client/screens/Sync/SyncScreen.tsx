@@ -12,6 +12,7 @@ import {
 import { spaceScale } from "@/constants";
 import { formatTimeWithDay } from "@/domain/timeFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { describeError } from "@/lib/api/errorMessages";
 import { selectLastSyncedAt } from "@/store/projects/projectsSlice";
 import { loadSyncQueue } from "@/store/sync/queueThunks";
@@ -25,7 +26,6 @@ import { RefusedItemCard } from "./RefusedItemCard";
 import { RetryAllNotice } from "./RetryAllNotice";
 import { SyncActionBar } from "./SyncActionBar";
 import { SyncNotices } from "./SyncNotices";
-import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 function renderRow({ item: row }: ListRenderItemInfo<QueueRow>) {
   switch (row.type) {

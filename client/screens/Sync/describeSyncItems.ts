@@ -1,10 +1,10 @@
 import { formatCount } from "@/domain/countFormat";
+import { describeAnswer } from "@/domain/describeAnswer";
 import type { NumberLocale, ResponseContent, Step } from "@/domain/entities";
 import { DEFICIENCY_STATUS_LABELS } from "@/domain/labels";
 import { getNodeTitle } from "@/domain/nodeNames";
 import { formatQuantity } from "@/domain/numberFormat";
 import type { DescribedSyncItem, NodePayload, ProjectSyncQueue, SyncEntity } from "@/lib/database";
-import { describeAnswer } from "@/domain/describeAnswer";
 
 const ENTITY_NOUNS: [SyncEntity, string][] = [
   ["response", "reading"],

@@ -5,13 +5,13 @@ import { AppButton, BottomSheet, InlineNotice, useConfirmation, useToast } from 
 import { memberSchema } from "@/domain/accountSchemas";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
+import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import {
   useUpdateMemberMutation,
   type TeamMember,
   type TeamMemberPatch,
 } from "@/store/team/teamApi";
 
-import { FormTextField } from "@/screens/shared/forms/FormTextField";
 import { RoleField } from "../shared/team/RoleField";
 
 interface MemberSheetProps {

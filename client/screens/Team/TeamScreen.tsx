@@ -14,15 +14,15 @@ import { useAccount } from "@/hooks/useAccount";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
 import type { AppScreenProps } from "@/navigation/routes";
+import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
 import { selectIsOnline } from "@/store/device";
 import { useListTeamQuery, type TeamMember } from "@/store/team/teamApi";
 
-import { MemberList } from "../shared/team/MemberList";
-import { InviteSheet } from "../shared/team/InviteSheet";
 import { MemberCard } from "./MemberCard";
 import { MemberSheet } from "./MemberSheet";
 import { TeamCounts } from "./TeamCounts";
-import { MemberSearchField } from "@/screens/shared/team/MemberSearchField";
+import { InviteSheet } from "../shared/team/InviteSheet";
+import { MemberList } from "../shared/team/MemberList";
 
 export function TeamScreen({ navigation }: AppScreenProps<"Team">) {
   const account = useAccount();

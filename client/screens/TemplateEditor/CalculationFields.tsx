@@ -17,9 +17,9 @@ import type { Step } from "@/domain/entities";
 import { CALCULATION_OPERATION_LABELS } from "@/domain/labels";
 import { parseNumberInput } from "@/domain/numbers";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-
 import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
 import { FormTextField } from "@/screens/shared/forms/FormTextField";
+
 import type { StepFormControl } from "./stepForm";
 
 const OPERATION_OPTIONS = createSelectOptions(CALCULATION_OPERATION_LABELS);

@@ -4,8 +4,8 @@ import { createSelectOptions, FieldFrame, SegmentedControl } from "@/components"
 import type { DesignSource } from "@/domain/entities";
 import { DESIGN_SOURCE_LABELS } from "@/domain/labels";
 import { allowsNegativeInStep } from "@/domain/units";
-
 import { FormTextField } from "@/screens/shared/forms/FormTextField";
+
 import type { StepFormControl } from "./stepForm";
 
 const DESIGN_SOURCE_OPTIONS = createSelectOptions(DESIGN_SOURCE_LABELS);

@@ -3,8 +3,8 @@ import { useState } from "react";
 
 import { ActionMenuSheet } from "@/components";
 import { useAppDispatch } from "@/hooks/useAppStore";
-import { removeTemplateDraft } from "@/store/templates/templateThunks";
 import { useErrorToast } from "@/hooks/useErrorToast";
+import { removeTemplateDraft } from "@/store/templates/templateThunks";
 
 interface LeaveSheetProps {
   templateId: string | undefined;

@@ -7,10 +7,10 @@ import { controlSizes, spaceScale } from "@/constants";
 import { isNumericStep } from "@/domain/calculations";
 import type { Step } from "@/domain/entities";
 import { TOLERANCE_KIND_LABELS } from "@/domain/labels";
-
 import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
-import type { StepFormControl } from "./stepForm";
 import { FormSwitchRow } from "@/screens/shared/forms/FormSwitchRow";
+
+import type { StepFormControl } from "./stepForm";
 
 const TOLERANCE_KIND_OPTIONS = createSelectOptions(TOLERANCE_KIND_LABELS);
 

@@ -4,7 +4,6 @@ import { AppButton, BottomSheet, InlineNotice } from "@/components";
 import { spaceScale } from "@/constants";
 import { WORK_TYPE_LABELS } from "@/domain/labels";
 import type { CatalogueTemplate } from "@/lib/database";
-
 import { TemplateChangeList } from "@/screens/shared/templates/TemplateChangeList";
 
 interface NewerVersionSheetProps {

@@ -10,6 +10,7 @@ import { parseNumberInput } from "@/domain/numbers";
 import { exceedsLength, sanitiseText } from "@/domain/text";
 import { createTextSchema } from "@/domain/textSchemas";
 import { allowsNegativeInStep } from "@/domain/units";
+
 import type { StepFormValues } from "./stepFormValues";
 
 type NumberFieldName = Exclude<keyof Tolerance, "tolerance_kind"> | "design_fixed" | "factor";

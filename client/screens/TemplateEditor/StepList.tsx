@@ -23,14 +23,14 @@ import { MAX_STEPS_PER_VERSION } from "@/domain/limits";
 import { findBrokenCalculation, needsNewKey } from "@/domain/stepEdits";
 import { useAppDispatch } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-
 import { useReorderGesture } from "@/screens/shared/forms/ReorderHandle";
+import { createUuid } from "@/store/adapterThunks";
+
 import { createBlankStep } from "./stepForm";
 import { describeStep } from "./stepPresentation";
 import { StepRow } from "./StepRow";
 import { StepSheet } from "./StepSheet";
 import type { TemplateFormControl } from "./useTemplateForm";
-import { createUuid } from "@/store/adapterThunks";
 
 /** With more steps than this, the Add step button is off screen, so the heading gets one too. */
 const SHORT_LIST_STEP_COUNT = 5;

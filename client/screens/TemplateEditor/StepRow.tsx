@@ -4,9 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText, CardSegment, IconTile, RowPressable, StatusChip } from "@/components";
 import { spaceScale } from "@/constants";
 import type { Step } from "@/domain/entities";
-import { STEP_INPUT_ICONS } from "@/screens/shared/templates/stepInputIcons";
-
 import { ReorderHandle } from "@/screens/shared/forms/ReorderHandle";
+import { STEP_INPUT_ICONS } from "@/screens/shared/templates/stepInputIcons";
 
 interface StepRowProps {
   step: Step;

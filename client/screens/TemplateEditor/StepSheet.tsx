@@ -10,16 +10,16 @@ import { MAX_NAME_LENGTH } from "@/domain/limits";
 import { findBrokenCalculation, needsNewKey, removeStep } from "@/domain/stepEdits";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
-
+import { FormSwitchRow } from "@/screens/shared/forms/FormSwitchRow";
 import { FormTextField } from "@/screens/shared/forms/FormTextField";
+
 import { CalculationFields } from "./CalculationFields";
 import { DesignFields } from "./DesignFields";
 import { InputTypeField } from "./InputTypeField";
 import { MoreStepOptions } from "./MoreStepOptions";
 import { createStepFormSchema, type StepFormControl } from "./stepForm";
-import { UnitField } from "./UnitField";
 import { createStepFormValues, type StepFormValues } from "./stepFormValues";
-import { FormSwitchRow } from "@/screens/shared/forms/FormSwitchRow";
+import { UnitField } from "./UnitField";
 
 interface StepSheetProps {
   /** One of steps, or a blank step to add. */

@@ -14,10 +14,10 @@ import { spaceScale } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
 import type { CatalogueTemplate } from "@/lib/database";
+import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { selectIsOnline } from "@/store/device";
 import type { TemplateDraft } from "@/store/templates/templateThunks";
 
-import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { LeaveSheet } from "./LeaveSheet";
 import { NewerVersionSheet } from "./NewerVersionSheet";
 import { StepList } from "./StepList";

@@ -1,8 +1,8 @@
 import { SurfaceCard, WORK_TYPE_OPTIONS } from "@/components";
 import { MAX_NAME_LENGTH } from "@/domain/limits";
-
 import { FormSelectField } from "@/screens/shared/forms/FormSelectField";
 import { FormTextField } from "@/screens/shared/forms/FormTextField";
+
 import type { TemplateFormControl } from "./useTemplateForm";
 
 interface TemplateFieldsProps {

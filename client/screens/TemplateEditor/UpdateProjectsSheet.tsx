@@ -11,9 +11,9 @@ import {
 import { formatCount } from "@/domain/countFormat";
 import { toggleMember } from "@/domain/sets";
 import { describeError } from "@/lib/api/errorMessages";
+import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 import { useUpdateProjectVersionsMutation } from "@/store/templates/templatesApi";
 
-import { VersionUpdateNotice } from "@/screens/shared/templates/VersionUpdateNotice";
 import type { SavedTemplate } from "./useSaveTemplate";
 
 interface UpdateProjectsSheetProps extends SavedTemplate {

@@ -3,6 +3,7 @@ import type { Control } from "react-hook-form";
 import { isNumericStep } from "@/domain/calculations";
 import type { NumberLocale, Step, Tolerance } from "@/domain/entities";
 import { findBrokenCalculation, insertStep } from "@/domain/stepEdits";
+
 import { StepFieldReader } from "./StepFieldReader";
 import { stepFieldsSchema, type StepFormValues } from "./stepFormValues";
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+
 import {
   CALCULATION_OPERATIONS,
   STEP_INPUTS,

@@ -1,9 +1,9 @@
+import { formatCount } from "@/domain/countFormat";
 import { describeCalculation } from "@/domain/describeCalculation";
 import type { NumberLocale, Step } from "@/domain/entities";
 import { STEP_INPUT_LABELS } from "@/domain/labels";
 import { formatQuantity } from "@/domain/numberFormat";
 import { describeTolerance } from "@/domain/tolerance";
-import { formatCount } from "@/domain/countFormat";
 
 /** Such as "CFM · per equipment · ±10%", "3 choices" or "Checkbox". */
 export function describeStep(step: Step, steps: readonly Step[], locale: NumberLocale): string {

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { EmptyListMessage } from "@/components";
+import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 
 import type { TemplateFilters } from "./filterTemplates";
-import { FirstSyncGate } from "@/screens/shared/sync/FirstSyncGate";
 
 interface NoTemplatesMessageProps {
   filters: TemplateFilters;

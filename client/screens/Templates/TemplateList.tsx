@@ -6,18 +6,18 @@ import { StyleSheet } from "react-native";
 import {
   ActionMenuSheet,
   InlineNotice,
-  type MenuAction,
   NoticeStack,
   useConfirmation,
+  type MenuAction,
 } from "@/components";
 import { spaceScale } from "@/constants";
 import { useAppSelector } from "@/hooks/useAppStore";
 import type { CatalogueTemplate } from "@/lib/database";
+import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
+import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { selectIsOnline } from "@/store/device";
 import { findDraft, type TemplateLibrary } from "@/store/templates/templateThunks";
 
-import { SessionExpiredNotice } from "@/screens/shared/sync/SessionExpiredNotice";
-import { useTemplateAction } from "@/screens/shared/templates/useTemplateAction";
 import { filterTemplates, type TemplateFilters } from "./filterTemplates";
 import { TemplateCard } from "./TemplateCard";
 

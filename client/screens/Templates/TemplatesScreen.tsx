@@ -18,6 +18,7 @@ import {
 import { spaceScale } from "@/constants";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 import { useManualRefresh } from "@/hooks/useManualRefresh";
 import { describeError } from "@/lib/api/errorMessages";
 import type { TabScreenProps } from "@/navigation/routes";
@@ -28,7 +29,6 @@ import { loadTemplateLibrary } from "@/store/templates/templateThunks";
 import { EMPTY_TEMPLATE_FILTERS } from "./filterTemplates";
 import { NoTemplatesMessage } from "./NoTemplatesMessage";
 import { TemplateList } from "./TemplateList";
-import { useFocusedDeviceQuery } from "@/hooks/useFocusedDeviceQuery";
 
 export function TemplatesScreen({ navigation }: TabScreenProps<"Templates">) {
   const dispatch = useAppDispatch();

@@ -1,7 +1,7 @@
 import type { WorkType } from "@/domain/entities";
+import { createSearchMatcher } from "@/domain/search";
 import { compareNames } from "@/domain/text";
 import type { CatalogueTemplate } from "@/lib/database";
-import { createSearchMatcher } from "@/domain/search";
 
 export interface TemplateFilters {
   searchText: string;

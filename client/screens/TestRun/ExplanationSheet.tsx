@@ -1,17 +1,17 @@
+import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
+import { useController, useForm } from "react-hook-form";
 import type { TextInput } from "react-native";
+import { z } from "zod";
 
 import { AppButton, BottomSheet, LabeledTextField } from "@/components";
 import { MAX_TEXT_LENGTH } from "@/domain/limits";
+import { createTextSchema } from "@/domain/textSchemas";
 import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { describeError } from "@/lib/api/errorMessages";
 
 import type { ResponseChanges, StepResponseEditor } from "./useStepResponse";
-import { useController, useForm } from "react-hook-form";
-import { z } from "zod";
-import { zodResolver } from "@hookform/resolvers/zod";
-import { createTextSchema } from "@/domain/textSchemas";
 
 interface ExplanationSheetProps {
   editor: StepResponseEditor;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { renderTestRun, selectStepMenuAction } from "@test/support/screens/renderTestRun";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { selectOption } from "@test/support/screens/selectOption";
 
 const CHECK_STEP = { label: "Damper moves", input: "check" };

@@ -5,21 +5,21 @@ import { FieldError, InlineNotice, SurfaceCard, useConfirmation } from "@/compon
 import { isStepMissing } from "@/domain/completion";
 import type { Step, StepInput } from "@/domain/entities";
 
-import { CalculatedStep } from "./steps/CalculatedStep";
 import { CameraDeniedNotice } from "./camera/CameraDeniedNotice";
+import { DeficiencyPanel } from "./DeficiencyPanel";
+import { StepNote } from "./StepNote";
+import { StepOverlays, type StepOverlayName } from "./StepOverlays";
+import { StepPhotos } from "./StepPhotos";
+import { CalculatedStep } from "./steps/CalculatedStep";
 import { CheckStep } from "./steps/CheckStep";
 import { ChoiceStep } from "./steps/ChoiceStep";
-import { DeficiencyPanel } from "./DeficiencyPanel";
 import { NotApplicableStep } from "./steps/NotApplicableStep";
 import { NumberStep } from "./steps/NumberStep";
 import { PhotoStep } from "./steps/PhotoStep";
 import type { StepBodyProps, StepCommands } from "./steps/stepBody";
-import { StepNote } from "./StepNote";
-import { StepOverlays, type StepOverlayName } from "./StepOverlays";
-import { StepPhotos } from "./StepPhotos";
+import { TextStep } from "./steps/TextStep";
 import { StepSyncNotice } from "./StepSyncNotice";
 import { useTestRunItem } from "./TestRunContext";
-import { TextStep } from "./steps/TextStep";
 import { useStepResponse } from "./useStepResponse";
 
 const STEP_BODIES: Record<StepInput, ComponentType<StepBodyProps>> = {

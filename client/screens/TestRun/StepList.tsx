@@ -10,12 +10,12 @@ import type { Step } from "@/domain/entities";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { selectCanEditResponses } from "@/store/openProject/selectors";
 
+import { useCameraAccess } from "./camera/useCameraAccess";
+import { StepKeyboardBar } from "./entry/StepKeyboardBar";
+import { useFieldNavigation } from "./entry/useFieldNavigation";
 import { ReadOnlyNotice } from "./ReadOnlyNotice";
 import { StepCard } from "./StepCard";
-import { StepKeyboardBar } from "./entry/StepKeyboardBar";
 import { TestRunContext, type TestRunItem } from "./TestRunContext";
-import { useCameraAccess } from "./camera/useCameraAccess";
-import { useFieldNavigation } from "./entry/useFieldNavigation";
 
 /** Keeps the gauge and the error message under a reading above the keyboard bar. */
 const CARET_BOTTOM_OFFSET = controlSizes.keyboardBar + 104;

@@ -5,10 +5,10 @@ import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { useAutoFocus } from "@/hooks/useAutoFocus";
 import { useTextEntry } from "@/hooks/useTextEntry";
 
+import { EntryError } from "./entry/EntryError";
 import { SaveIndicator } from "./entry/SaveIndicator";
 import { useEntryInput } from "./entry/useEntryInput";
 import type { StepResponseEditor } from "./useStepResponse";
-import { EntryError } from "./entry/EntryError";
 
 interface StepNoteProps {
   editor: StepResponseEditor;

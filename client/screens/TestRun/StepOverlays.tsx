@@ -1,11 +1,11 @@
 import { ActionMenuSheet, type MenuAction } from "@/components";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
+import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 import { CameraOverlay } from "./camera/CameraOverlay";
 import { ExplanationSheet } from "./ExplanationSheet";
 import type { StepCommands } from "./steps/stepBody";
 import type { StepResponseEditor } from "./useStepResponse";
-import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 export type StepOverlayName = "menu" | "notApplicable" | "deficiency" | "camera";
 

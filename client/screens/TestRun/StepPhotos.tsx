@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import { AppIcon, AppText, SpringPressable, useThemeTokens } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
+import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 import { PhotoStrip, THUMBNAIL_SIZE } from "@/screens/shared/photos/PhotoStrip";
 
 import { useTestRunItem } from "./TestRunContext";
 import type { StepResponseEditor } from "./useStepResponse";
-import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
 
 interface StepPhotosProps {
   editor: StepResponseEditor;

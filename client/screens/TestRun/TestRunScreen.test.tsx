@@ -1,7 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 
-import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { FIXED_AIRFLOW_STEP, renderTestRun } from "@test/support/screens/renderTestRun";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { selectOption } from "@test/support/screens/selectOption";
 
 const BLOCKED_SUBMIT_MESSAGE = "Answer this step or mark it N/A before you submit.";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { typeInInput } from "@test/support/screens/screenActions";
 import { renderTestRun } from "@test/support/screens/renderTestRun";
+import { typeInInput } from "@test/support/screens/screenActions";
 
 const mockRenderedLabels = new Set();
 

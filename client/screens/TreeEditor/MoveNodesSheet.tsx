@@ -6,6 +6,7 @@ import { BottomSheet, EmptyListMessage, InlineNotice, ListRow, SearchField } fro
 import { spaceScale } from "@/constants";
 import type { EquipmentNode } from "@/domain/entities";
 import { getNodeFullName, getNodePath } from "@/domain/nodeNames";
+import { createSearchMatcher } from "@/domain/search";
 import { getAllowedChildKinds, getDescendants, type EquipmentTree } from "@/domain/tree";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
@@ -13,7 +14,6 @@ import { selectTree } from "@/store/openProject/selectors";
 import { moveNodes } from "@/store/openProject/treeEditThunks";
 
 import { describeNodes, NODE_KIND_ICONS } from "./nodePresentation";
-import { createSearchMatcher } from "@/domain/search";
 
 const TOP_LEVEL_TITLE = "Top of the project";
 

@@ -18,8 +18,8 @@ import { useAppSelector } from "@/hooks/useAppStore";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useSyncOnLeave } from "@/hooks/useSyncOnLeave";
 import type { AppRouteParams, AppScreenProps } from "@/navigation/routes";
-import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { useReorderGesture } from "@/screens/shared/forms/ReorderHandle";
+import { OpenProjectGate } from "@/screens/shared/project/OpenProjectGate";
 import { selectCanEditResponses, selectTree } from "@/store/openProject/selectors";
 import { selectProject } from "@/store/projects/projectsSlice";
 

@@ -3,11 +3,11 @@ import { formatCount } from "@/domain/countFormat";
 import type { EquipmentNode } from "@/domain/entities";
 import { getDescendants } from "@/domain/tree";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { selectTree } from "@/store/openProject/selectors";
 import { countResponsesUnder, deleteNodes } from "@/store/openProject/treeEditThunks";
 
 import { describeNodes } from "./nodePresentation";
-import { useErrorToast } from "@/hooks/useErrorToast";
 
 function describeDeletion(descendantCount: number, responseCount: number): string {
   const descendants =

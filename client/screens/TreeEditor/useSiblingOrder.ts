@@ -2,8 +2,8 @@ import { useState } from "react";
 import { reorderItems } from "react-native-reorderable-list";
 
 import { getChildren, type EquipmentTree, type TreeEntry } from "@/domain/tree";
-import { saveSiblingOrder } from "@/store/openProject/treeEditThunks";
 import { useReportingDispatch } from "@/hooks/useReportingDispatch";
+import { saveSiblingOrder } from "@/store/openProject/treeEditThunks";
 
 /** The children of parentId. A dropped row stays where it was dropped while its order is saved. */
 export function useSiblingOrder(tree: EquipmentTree, parentId: string | null) {

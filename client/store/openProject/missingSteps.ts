@@ -1,6 +1,7 @@
 import { findMissingSteps } from "@/domain/completion";
 import type { EquipmentNode, Step } from "@/domain/entities";
 import { getResponses } from "@/lib/database";
+
 import type { AppThunk } from "../types";
 import { withOpenProject } from "./loadThunks";
 import { selectNode, selectNodeVersion, selectTree } from "./selectors";

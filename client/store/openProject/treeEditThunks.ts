@@ -12,8 +12,8 @@ import {
 
 import type { AppThunk } from "../types";
 import { editTree } from "./editThunks";
-import { selectNode, selectTree } from "./selectors";
 import { withOpenProject } from "./loadThunks";
+import { selectNode, selectTree } from "./selectors";
 
 export interface NodeLabel {
   name: string;

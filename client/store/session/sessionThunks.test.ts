@@ -1,15 +1,14 @@
+import { getProject, openUserDatabase } from "@/lib/database";
 import { createOutletScenario } from "@test/support/device/outletScenario";
 import { AIRFLOW, PROJECT_ID } from "@test/support/device/seededDatabase";
 import { seedSheet } from "@test/support/device/seedSheet";
 import { startTestStore } from "@test/support/device/startTestStore";
 
-import { getProject, openUserDatabase } from "@/lib/database";
-
+import { selectIsSessionExpired, selectSessionStatus } from "./sessionSlice";
+import { requestSignInCode, signIn, signOut } from "./sessionThunks";
 import { saveResponses } from "../openProject/editThunks";
 import { openProject } from "../openProject/loadThunks";
 import { syncNow } from "../sync/syncThunks";
-import { selectIsSessionExpired, selectSessionStatus } from "./sessionSlice";
-import { requestSignInCode, signIn, signOut } from "./sessionThunks";
 
 describe("signOut", () => {
   test("deletes no reading that was saved while it ran", async () => {

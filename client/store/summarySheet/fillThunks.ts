@@ -1,6 +1,7 @@
 import { lruMemoize } from "@reduxjs/toolkit";
 
 import { computeFillDown, computeFillSeries, type FillPlan, type FillWrite } from "@/domain/fill";
+import { allowsNegativeInStep } from "@/domain/units";
 
 import type { AppState, AppThunk } from "../types";
 import {
@@ -12,7 +13,6 @@ import {
   type SheetCell,
   type ValueColumn,
 } from "./cells";
-import { allowsNegativeInStep } from "@/domain/units";
 
 export interface FillRequest {
   column: ValueColumn;

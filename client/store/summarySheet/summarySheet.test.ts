@@ -1,17 +1,16 @@
+import * as tolerance from "@/domain/tolerance";
+import { buildTree } from "@/domain/tree";
 import { buildNode } from "@test/support/builders/entityBuilders";
 import { AIRFLOW, buildVersion, NAMEPLATE, PROJECT_ID } from "@test/support/device/seededDatabase";
 import { createConflict, getOutletId, seedSheet, SYSTEM_ID } from "@test/support/device/seedSheet";
 import { startTestStore } from "@test/support/device/startTestStore";
 
-import * as tolerance from "@/domain/tolerance";
-import { buildTree } from "@/domain/tree";
-
-import { openProject, reloadOpenProject, retainResponses } from "../openProject/loadThunks";
-import { selectResponse, selectTemplateVersions, selectTree } from "../openProject/selectors";
 import { saveCells, selectCell } from "./cells";
 import { fillCells, undoFill } from "./fillThunks";
 import { buildSheetTabs } from "./sheetTabs";
 import { createTotalsSelector } from "./totalsSelector";
+import { openProject, reloadOpenProject, retainResponses } from "../openProject/loadThunks";
+import { selectResponse, selectTemplateVersions, selectTree } from "../openProject/selectors";
 
 jest.mock("@/domain/tolerance", () => {
   const actual = jest.requireActual("@/domain/tolerance");

@@ -1,12 +1,12 @@
 import {
-  type ConflictPick,
-  type DescribedSyncItem,
   discardSyncItem,
   getSyncQueue,
   listDependants,
-  type ProjectSyncQueue,
   resolveConflict,
   retrySyncItems,
+  type ConflictPick,
+  type DescribedSyncItem,
+  type ProjectSyncQueue,
   type SyncItem,
 } from "@/lib/database";
 

@@ -1,5 +1,5 @@
-import type { CatalogueTemplate } from "@/lib/database";
 import type { components } from "@/lib/api/schema.generated";
+import type { CatalogueTemplate } from "@/lib/database";
 
 import { authorApi } from "../authorApi";
 import { callServer } from "../serverRequests";

@@ -1,8 +1,8 @@
 import type { Role } from "@/domain/entities";
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
 
-import { seedThreeOutlets } from "../seed/seedThreeOutlets";
 import { createTestAdapters } from "./testAdapters";
+import { seedThreeOutlets } from "../seed/seedThreeOutlets";
 import { getSession } from "../seed/TestUser";
 
 /** A fake server with the three-outlet project, and a new device of a user with that role. */

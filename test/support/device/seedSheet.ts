@@ -1,6 +1,5 @@
 import type { ResponseContent, Role, Step } from "@/domain/entities";
 
-import { buildNode } from "../builders/entityBuilders";
 import {
   AIRFLOW,
   buildServerResponse,
@@ -8,6 +7,7 @@ import {
   openSeededDatabase,
   type SeededDatabase,
 } from "./seededDatabase";
+import { buildNode } from "../builders/entityBuilders";
 
 export const SYSTEM_ID = "ahu";
 

@@ -13,8 +13,8 @@ import {
 } from "@/lib/database/repositories/syncItemRepository";
 import { upsertServerVersions } from "@/lib/database/repositories/templateRepository";
 
-import { buildNode, buildStep } from "../builders/entityBuilders";
 import { createTestAdapters } from "./testAdapters";
+import { buildNode, buildStep } from "../builders/entityBuilders";
 
 export const PROJECT_ID = "project";
 

@@ -1,5 +1,5 @@
-import type { AppAdapters } from "@/lib/device/adapters";
 import { openUserDatabase, saveSetting } from "@/lib/database";
+import type { AppAdapters } from "@/lib/device/adapters";
 import { createAppStore } from "@/store/createAppStore";
 import { PREFERENCES_KEY } from "@/store/preferences";
 import { restoreSession } from "@/store/session/sessionThunks";

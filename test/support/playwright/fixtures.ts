@@ -1,9 +1,9 @@
-import { test as base, expect } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 
+import { TestDevice, type DeviceOptions } from "./TestDevice";
 import type { TestOrganisation } from "../seed/TestOrganisation";
 import type { TestUser } from "../seed/TestUser";
 import { startTestServer, type TestServer } from "../server/TestServer";
-import { type DeviceOptions, TestDevice } from "./TestDevice";
 
 interface TestFixtures {
   /** A new organisation for each test. */

@@ -1,5 +1,7 @@
 import { Buffer } from "node:buffer";
+
 import type { Page } from "@playwright/test";
+
 import { pressButton } from "./controlActions";
 
 /** Starts on the import screen. */

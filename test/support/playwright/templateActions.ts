@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+
 import { pressButton } from "./controlActions";
 
 /** Starts in the template editor. Adds a required number step with a design value per equipment. */

@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+
 import { openProject, openTreeRow } from "./projectActions";
 
 /** The HTMLMediaElement.readyState of a playing video. */

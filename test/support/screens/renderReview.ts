@@ -1,7 +1,6 @@
+import type { ReviewPage } from "@/store/review/reviewApi";
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
 import { createJsonResponse } from "@test/fakes/fakeRoute";
-
-import type { ReviewPage } from "@/store/review/reviewApi";
 
 import { renderApp } from "./renderApp";
 import { createTestAdapters } from "../device/testAdapters";

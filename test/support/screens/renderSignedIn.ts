@@ -1,11 +1,11 @@
 import { act } from "@testing-library/react-native";
 
 import { startDownload, syncNow } from "@/store/sync/syncThunks";
-
 import type { FakeApiServer } from "@test/fakes/FakeApiServer";
+
 import { renderApp } from "./renderApp";
-import { getSession, type TestUser } from "../seed/TestUser";
 import { createTestAdapters } from "../device/testAdapters";
+import { getSession, type TestUser } from "../seed/TestUser";
 
 /** Mounts the app on a new device of user, syncs, and downloads the project if one is given. */
 export async function renderSignedIn(server: FakeApiServer, user: TestUser, projectId?: string) {

@@ -3,10 +3,10 @@ import { act } from "@testing-library/react-native";
 import type { ResponseEdit } from "@/lib/database";
 import { attachPhoto, saveResponses } from "@/store/openProject/editThunks";
 import { openProject } from "@/store/openProject/loadThunks";
-
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
-import { getStep, type TestNode } from "../seed/TestProject";
+
 import { renderSignedIn } from "./renderSignedIn";
+import { getStep, type TestNode } from "../seed/TestProject";
 
 /** Shows the Sync tab of a technician who has downloaded a project with the items SD-1 and SD-2. */
 export async function renderSyncScreen() {

@@ -1,7 +1,7 @@
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
 
-import type { TestOrganisation } from "../seed/TestOrganisation";
 import { renderSignedIn } from "./renderSignedIn";
+import type { TestOrganisation } from "../seed/TestOrganisation";
 
 type TemplateOptions = Parameters<TestOrganisation["createTemplate"]>[0];
 

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import type { ResponseContent, Role } from "@/domain/entities";
-
 import { FakeApiServer } from "@test/fakes/FakeApiServer";
+
+import { renderSignedIn } from "./renderSignedIn";
 import { pressButton } from "./screenActions";
 import { AIRFLOW_STEP, type StepOptions } from "../seed/TestOrganisation";
 import { getStep } from "../seed/TestProject";
-import { renderSignedIn } from "./renderSignedIn";
 
 export const FIXED_AIRFLOW_STEP: StepOptions = {
   ...AIRFLOW_STEP,

@@ -1,7 +1,7 @@
-import { type ChildProcess, spawn } from "node:child_process";
+import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
 
-import { type Command, SERVER_DIRECTORY } from "../../../dev/launcher/serverCommands";
+import { SERVER_DIRECTORY, type Command } from "../../../dev/launcher/serverCommands";
 import { waitUntil } from "../waitUntil";
 
 export class ServerProcess {

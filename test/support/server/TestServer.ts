@@ -5,21 +5,21 @@ import path from "node:path";
 
 import getPort from "get-port";
 
+import { Mailbox } from "./Mailbox";
+import { ServerProcess } from "./ServerProcess";
 import {
   buildApiCommand,
-  buildMailboxCommand,
   buildLocalSettings,
+  buildMailboxCommand,
   buildServerEnvironment,
   CELERY_WORKER_COMMAND,
-  type Command,
   PREPARE_STORES_COMMAND,
   REMOVE_STORES_COMMAND,
+  type Command,
   type ServerSettings,
 } from "../../../dev/launcher/serverCommands";
 import type { FirstAuthor, SeedServer } from "../seed/SeedServer";
 import { TestOrganisation } from "../seed/TestOrganisation";
-import { Mailbox } from "./Mailbox";
-import { ServerProcess } from "./ServerProcess";
 
 interface TestServerOptions {
   workerCount?: number;

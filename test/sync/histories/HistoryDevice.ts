@@ -6,8 +6,8 @@ import {
   type UserDatabase,
 } from "@/lib/database";
 import { downloadProject, runSync, type SyncContext } from "@/lib/sync";
-import type { TestUser } from "@test/support/seed/TestUser";
 import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
+import type { TestUser } from "@test/support/seed/TestUser";
 
 import type { UniqueValue } from "./ValueLedger";
 

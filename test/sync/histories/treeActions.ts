@@ -2,10 +2,10 @@
 import { randomUUID } from "node:crypto";
 
 import {
-  type DisplayedNode,
   EditRefusedError,
-  type ProjectTree,
   saveTreeEdits,
+  type DisplayedNode,
+  type ProjectTree,
   type TreeEdit,
 } from "@/lib/database";
 

@@ -7,9 +7,9 @@ import {
   type SyncContext,
   type SyncNotice,
 } from "@/lib/sync";
+import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
 import { getStep, type TestNode } from "@test/support/seed/TestProject";
 import type { TestUser } from "@test/support/seed/TestUser";
-import { createTestAdapters, type TestAdapters } from "@test/support/device/testAdapters";
 
 interface SentRequest {
   path: string;

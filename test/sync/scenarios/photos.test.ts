@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
+
 import { removeProjectDownload } from "@/lib/database";
 import { getPhotoUri } from "@/lib/sync";
+
 import { dropConnection } from "./ScenarioDevice";
 import { listServerResponses, setUpScenarios } from "./scenarioSetup";
 

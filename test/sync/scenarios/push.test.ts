@@ -1,8 +1,8 @@
 import { getSyncQueue, resolveConflict, retrySyncItems, saveResponseEdits } from "@/lib/database";
+import { createErrorResponse } from "@test/fakes/fakeRoute";
 
 import { dropConnection, invalidateItems } from "./ScenarioDevice";
 import { listServerResponses, setUpScenarios } from "./scenarioSetup";
-import { createErrorResponse } from "@test/fakes/fakeRoute";
 
 const { shared, createProject, createProjectOnDevice, openDevice } = setUpScenarios();
 

@@ -3,8 +3,8 @@ import { selectUnsyncedCount } from "@/store/projects/projectsSlice";
 import { selectIsSessionExpired, selectSessionStatus } from "@/store/session/sessionSlice";
 import { requestSignInCode, signIn, signOut } from "@/store/session/sessionThunks";
 import { syncNow } from "@/store/sync/syncThunks";
-import { getSession, type TestUser } from "@test/support/seed/TestUser";
 import { startTestStore } from "@test/support/device/startTestStore";
+import { getSession, type TestUser } from "@test/support/seed/TestUser";
 
 import { listServerResponses, setUpScenarios } from "./scenarioSetup";
 

@@ -1,7 +1,8 @@
+import { screen } from "@testing-library/react-native";
+
+import { AIRFLOW } from "@test/support/device/seededDatabase";
 import { renderSheet } from "@test/support/screens/renderSheet";
 import { pressButton, typeInInput } from "@test/support/screens/screenActions";
-import { AIRFLOW } from "@test/support/device/seededDatabase";
-import { screen } from "@testing-library/react-native";
 
 async function renderBalance(options) {
   await renderSheet(options);

@@ -15,11 +15,11 @@ import type { ValueField } from "@/store/summarySheet/cells";
 import type { SheetRow, SheetTab } from "@/store/summarySheet/sheetTabs";
 
 import { BalanceGuidance } from "./BalanceGuidance";
+import { OutletCard } from "./OutletCard";
 import { CellEditor } from "../entry/CellEditor";
 import { EntryLayout } from "../entry/EntryLayout";
-import { OutletCard } from "./OutletCard";
-import { ResponsesGate } from "../ResponsesGate";
 import { useLockedCellNotice } from "../entry/useLockedCellNotice";
+import { ResponsesGate } from "../ResponsesGate";
 import { useVisibleSections } from "../useSheetViewport";
 
 export const BALANCE_TITLE = "Balance";

@@ -13,13 +13,13 @@ import {
   useThemeTokens,
 } from "@/components";
 import { contentColumn, controlSizes, cornerRadii, fontFamilies, spaceScale } from "@/constants";
+import { allowsNegativeInStep } from "@/domain/units";
 import type { ValueColumn } from "@/store/summarySheet/cells";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
-import { describeColumn } from "../grid/gridLayout";
 import { useCellEntry } from "./useCellEntry";
+import { describeColumn } from "../grid/gridLayout";
 import { useIsLandscapePhone } from "../useSheetViewport";
-import { allowsNegativeInStep } from "@/domain/units";
 
 interface EntryBarProps {
   column: ValueColumn;

@@ -1,5 +1,6 @@
 import { shallowEqual } from "react-redux";
 
+import { allowsNegativeInStep } from "@/domain/units";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { useNumberEntry, type NumberEntry } from "@/hooks/useNumberEntry";
 import {
@@ -9,7 +10,6 @@ import {
   type ValueColumn,
 } from "@/store/summarySheet/cells";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
-import { allowsNegativeInStep } from "@/domain/units";
 
 export function useCellEntry(column: ValueColumn, { nodeId, label }: SheetRow): NumberEntry {
   const dispatch = useAppDispatch();

@@ -12,6 +12,7 @@ import {
   useThemeTokens,
 } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
+import { formatCount, formatInteger } from "@/domain/countFormat";
 import { formatNumber } from "@/domain/numberFormat";
 import { parseNumberInput } from "@/domain/numbers";
 import { useAutoFocus } from "@/hooks/useAutoFocus";
@@ -20,10 +21,9 @@ import { getFillWrites, type FillPreview, type FillRequest } from "@/store/summa
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
 
 import { describeFill } from "./describeFill";
+import { useFillPreview } from "./useFill";
 import { describeColumn } from "../grid/gridLayout";
 import { BLANK_TEXT } from "../grid/GridParts";
-import { useFillPreview } from "./useFill";
-import { formatCount, formatInteger } from "@/domain/countFormat";
 
 const DIRECTIONS = [
   { value: 1, label: "Increase" },

@@ -1,10 +1,10 @@
+import { formatCount } from "@/domain/countFormat";
 import type { NumberLocale } from "@/domain/entities";
 import { isCellEmpty } from "@/domain/fill";
 import { formatNumber } from "@/domain/numberFormat";
 import { NUMBER_VIOLATION_MESSAGES } from "@/domain/numbers";
 import type { FillPreview } from "@/store/summarySheet/fillThunks";
 import type { SheetRow } from "@/store/summarySheet/sheetTabs";
-import { formatCount } from "@/domain/countFormat";
 
 interface FillDescription {
   title: string;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useToast } from "@/components";
+import { formatCount } from "@/domain/countFormat";
 import { useAppDispatch, useAppSelector } from "@/hooks/useAppStore";
 import { describeError } from "@/lib/api/errorMessages";
 import {
@@ -11,8 +12,6 @@ import {
   type FillRecord,
   type FillRequest,
 } from "@/store/summarySheet/fillThunks";
-
-import { formatCount } from "@/domain/countFormat";
 
 interface FillActions {
   isBusy: boolean;

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, useThemeTokens } from "@/components";
+import { formatInteger } from "@/domain/countFormat";
 import { formatNumber } from "@/domain/numberFormat";
 import type { StepTotals } from "@/domain/totals";
 import { useAppSelector } from "@/hooks/useAppStore";
@@ -19,7 +20,6 @@ import {
   getCellStyle,
   GroupDivider,
 } from "./GridParts";
-import { formatInteger } from "@/domain/countFormat";
 
 /** The height of the Sum and Average rows together, in grid rows. */
 const HEIGHT_IN_ROWS = 1.7;

@@ -1,6 +1,8 @@
 import { Animated, StyleSheet } from "react-native";
+
 import { AppIcon, useThemeTokens } from "@/components";
 import { spaceScale } from "@/constants";
+
 import { useGridContext } from "./GridContext";
 
 /** Shows, until the last column is in view, that the grid continues to the right. */

@@ -12,8 +12,8 @@ import {
 } from "@/components";
 import { brandPalette, cornerRadii, DISABLED_OPACITY, spaceScale } from "@/constants";
 import { MAX_PHOTOS_PER_RESPONSE } from "@/domain/limits";
-import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 import { PHOTO_LIMIT_MESSAGE } from "@/lib/api/errorMessages";
+import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 
 const SHUTTER_SIZE = 76;
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { AppButton, FieldError } from "@/components";
 import { spaceScale } from "@/constants";
 import type { FieldEntry } from "@/hooks/useFieldEntry";

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { renderTestRun } from "@test/support/screens/renderTestRun";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 const STEPS = [
   { label: "Airflow", unit: "CFM" },

@@ -3,12 +3,12 @@ import { shallowEqual } from "react-redux";
 
 import { AppText, ToleranceGauge, useThemeTokens } from "@/components";
 import { cornerRadii, spaceScale } from "@/constants";
+import { describeCalculation } from "@/domain/describeCalculation";
 import { formatQuantity } from "@/domain/numberFormat";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useNumberLocale } from "@/hooks/useNumberLocale";
 import { selectNodeEvaluations } from "@/store/openProject/testRunSelectors";
 
-import { describeCalculation } from "@/domain/describeCalculation";
 import { ReadingFooter } from "./ReadingFooter";
 import { ReadingDeviation, ReadingTitle } from "./ReadingSummary";
 import type { StepBodyProps } from "./stepBody";

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 import { FIXED_AIRFLOW_STEP, renderTestRun } from "@test/support/screens/renderTestRun";
+import { pressButton, typeInInput } from "@test/support/screens/screenActions";
 
 const SUPPLY_AIR_STEP = {
   label: "Supply air",

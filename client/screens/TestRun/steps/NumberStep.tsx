@@ -20,10 +20,10 @@ import { selectNode } from "@/store/openProject/selectors";
 import { ReadingFooter } from "./ReadingFooter";
 import { ReadingDeviation, ReadingTitle } from "./ReadingSummary";
 import type { StepBodyProps } from "./stepBody";
-import { useTestRunItem } from "../TestRunContext";
-import { useEntryInput } from "../entry/useEntryInput";
-import type { StepResponseEditor } from "../useStepResponse";
 import { EntryError } from "../entry/EntryError";
+import { useEntryInput } from "../entry/useEntryInput";
+import { useTestRunItem } from "../TestRunContext";
+import type { StepResponseEditor } from "../useStepResponse";
 
 /** Text longer than this does not fit the input at the reading size. */
 const MAX_LARGE_TEXT_LENGTH = 7;

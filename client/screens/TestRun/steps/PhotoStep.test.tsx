@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fakeCamera } from "@test/support/jest/fakeExpoCamera";
-import { pressButton } from "@test/support/screens/screenActions";
 import { renderTestRun } from "@test/support/screens/renderTestRun";
+import { pressButton } from "@test/support/screens/screenActions";
 
 jest.mock("expo-camera", () => jest.requireActual("@test/support/jest/fakeExpoCamera"));
 

@@ -1,8 +1,8 @@
 import { AppText } from "@/components";
 import { LowStorageNotice } from "@/screens/shared/sync/LowStorageNotice";
 
-import { CameraDeniedNotice } from "../camera/CameraDeniedNotice";
 import type { StepBodyProps } from "./stepBody";
+import { CameraDeniedNotice } from "../camera/CameraDeniedNotice";
 import { StepPhotos, TakePhotoButton } from "../StepPhotos";
 import { StepStatus, StepTitle } from "./StepTitle";
 import { useTestRunItem } from "../TestRunContext";

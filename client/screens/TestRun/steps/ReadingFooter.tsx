@@ -4,9 +4,9 @@ import { AppButton, DividerLine } from "@/components";
 import { spaceScale } from "@/constants";
 import type { SaveState } from "@/hooks/useFieldEntry";
 
-import { SaveIndicator } from "../entry/SaveIndicator";
 import type { StepBodyProps } from "./stepBody";
 import { StepMenuButton } from "./StepTitle";
+import { SaveIndicator } from "../entry/SaveIndicator";
 import { useTestRunItem } from "../TestRunContext";
 
 interface ReadingFooterProps extends Omit<StepBodyProps, "children"> {

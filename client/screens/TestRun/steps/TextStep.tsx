@@ -4,8 +4,8 @@ import { useTextEntry } from "@/hooks/useTextEntry";
 
 import type { StepBodyProps } from "./stepBody";
 import { StepStatus, StepTitle } from "./StepTitle";
-import { useEntryInput } from "../entry/useEntryInput";
 import { EntryError } from "../entry/EntryError";
+import { useEntryInput } from "../entry/useEntryInput";
 
 export function TextStep({ editor, commands, children }: StepBodyProps) {
   const { step, stepIndex } = editor;

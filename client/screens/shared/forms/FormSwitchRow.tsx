@@ -1,8 +1,8 @@
 import {
+  useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
-  useController,
 } from "react-hook-form";
 
 import { SwitchRow } from "@/components";

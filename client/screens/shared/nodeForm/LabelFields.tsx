@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { spaceScale } from "@/constants";
 import type { NodeKind } from "@/domain/entities";
 
-import { FormTextField } from "../forms/FormTextField";
 import type { NodeFormControl } from "./TemplateFields";
+import { FormTextField } from "../forms/FormTextField";
 
 const EXAMPLES: Record<NodeKind, { name: string; tag: string; lastTag: string }> = {
   system: { name: "Supply air", tag: "AHU-1", lastTag: "AHU-4" },

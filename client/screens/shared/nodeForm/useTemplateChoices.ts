@@ -3,9 +3,9 @@ import { compareNames } from "@/domain/text";
 import { useAppSelector } from "@/hooks/useAppStore";
 import { useDeviceQuery } from "@/hooks/useDeviceQuery";
 import { selectTemplateVersions } from "@/store/openProject/selectors";
+import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 import type { TemplateChoice } from "./nodeFormSchema";
-import { loadAttachableTemplates } from "@/store/templates/templateThunks";
 
 function createChoice(name: string, version: TemplateVersion): TemplateChoice {
   const designSteps = version.steps.filter((step) => step.design_source === "per_equipment");

@@ -8,8 +8,8 @@ import { toFailure } from "@/lib/api/apiError";
 import { describeError } from "@/lib/api/errorMessages";
 import { useInviteMemberMutation, type TeamMember } from "@/store/team/teamApi";
 
-import { FormTextField } from "../forms/FormTextField";
 import { RoleField } from "./RoleField";
+import { FormTextField } from "../forms/FormTextField";
 
 interface InviteSheetProps {
   onInvited?(member: TeamMember): void;

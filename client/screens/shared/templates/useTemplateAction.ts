@@ -1,10 +1,10 @@
 import { useToast } from "@/components";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import type { CatalogueTemplate } from "@/lib/database";
 import {
   useApplyTemplateActionMutation,
   type TemplateAction,
 } from "@/store/templates/templatesApi";
-import { useErrorToast } from "@/hooks/useErrorToast";
 
 const OUTCOME_MESSAGES: Record<TemplateAction, string> = {
   duplicate: "Template duplicated",
