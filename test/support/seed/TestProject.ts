@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { EMPTY_RESPONSE_CONTENT, type NodeKind, type ResponseContent } from "@/domain/entities";
 import { computeResponseId } from "@/domain/responses";
 import type { components } from "@/lib/api/schema.generated";
+import type { PushItem } from "@/lib/sync/syncRequests";
 
 import type { TestUser } from "./TestUser";
 
@@ -149,7 +150,7 @@ export class TestProject {
         .slice(start, start + MAX_PUSH_ITEM_COUNT)
         .map((item) => ({ id: randomUUID(), project_id: this.id, op: "upsert" as const, ...item }));
       const { data } = await user.api.POST("/sync/push", {
-        body: { device_id: this.deviceId, items },
+        body: { device_id: this.deviceId, items: items as PushItem[] },
       });
       data!.results.forEach((result, index) => {
         if (result.status !== "ok") throw new Error(`push refused: ${JSON.stringify(result)}`);
