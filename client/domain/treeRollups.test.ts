@@ -30,7 +30,8 @@ test("the project rollup counts only nodes with a template", () => {
 test("progress that changes no count updates no rollup", () => {
   const previous = progress.outlet;
   const change = { nodeId: "outlet", previous, next: { ...previous, answeredCount: 9 } };
-  expect(computeRollupUpdates(tree, computeRollups(tree, progress), change)).toEqual({});
+  const rollups = computeRollups(tree, progress);
+  expect(computeRollupUpdates(tree, (id) => rollups[id], change)).toEqual({});
 });
 
 test("applying the updates gives the same rollups as computing them again", () => {
@@ -39,7 +40,8 @@ test("applying the updates gives the same rollups as computing them again", () =
       const nodeId = String(seed % project.tree.entries.length);
       const rollups = computeRollups(project.tree, project.progress);
       const change = { nodeId, previous: project.progress[nodeId], next };
-      expect({ ...rollups, ...computeRollupUpdates(project.tree, rollups, change) }).toEqual(
+      const updates = computeRollupUpdates(project.tree, (id) => rollups[id], change);
+      expect({ ...rollups, ...updates }).toEqual(
         computeRollups(project.tree, { ...project.progress, [nodeId]: next }),
       );
     }),
