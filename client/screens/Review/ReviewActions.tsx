@@ -147,7 +147,7 @@ function FieldProgress({ counts }: { counts: ReviewCounts }) {
 }
 
 const styles = StyleSheet.create({
-  secondaryButton: { flex: 3 },
-  primaryButton: { flex: 4 },
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 1, flexShrink: 1 },
   progressText: { flex: 1 },
 });
