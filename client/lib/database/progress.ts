@@ -14,7 +14,7 @@ import { selectPinnedVersions } from "./repositories/templateRepository";
 import type { TemplateVersionsByTemplateId } from "./types";
 
 /** Bounds the number of responses in memory while a whole project is recomputed. */
-const NODE_CHUNK_SIZE = 500;
+const MAX_STEPS_PER_CHUNK = 10_000;
 
 async function writeProgress(
   sql: SqlConnection,
@@ -22,8 +22,10 @@ async function writeProgress(
   nodes: readonly EquipmentNode[],
   versions: TemplateVersionsByTemplateId,
 ): Promise<void> {
-  for (let start = 0; start < nodes.length; start += NODE_CHUNK_SIZE) {
-    const chunk = nodes.slice(start, start + NODE_CHUNK_SIZE);
+  const stepCounts = Object.values(versions).map((version) => version.steps.length);
+  const chunkSize = Math.floor(MAX_STEPS_PER_CHUNK / Math.max(1, ...stepCounts));
+  for (let start = 0; start < nodes.length; start += chunkSize) {
+    const chunk = nodes.slice(start, start + chunkSize);
     const responsesByNodeId = await readResponses(
       sql,
       projectId,

@@ -19,6 +19,16 @@ export function createSqliteStorage(directory: string): SqliteStorage {
   let statementHook: StatementHook | null = null;
 
   function createConnection(database: Database.Database): SqlConnection {
+    // As on the phone, each statement is prepared once. A statement also keeps its last result's
+    // memory until it is garbage-collected.
+    const statementsBySql = new Map<string, Database.Statement<[SqlValue[]]>>();
+
+    function getStatement(sql: string) {
+      const statement = statementsBySql.get(sql) ?? database.prepare<[SqlValue[]]>(sql);
+      statementsBySql.set(sql, statement);
+      return statement;
+    }
+
     return {
       async execute(sql) {
         statementHook?.(sql);
@@ -26,11 +36,11 @@ export function createSqliteStorage(directory: string): SqliteStorage {
       },
       async run(sql, parameters) {
         statementHook?.(sql);
-        return { changes: database.prepare(sql).run(parameters).changes };
+        return { changes: getStatement(sql).run(parameters).changes };
       },
       async getAll<Row>(sql: string, parameters: SqlValue[]) {
         statementHook?.(sql);
-        return database.prepare<[SqlValue[]], Row>(sql).all(parameters);
+        return getStatement(sql).all(parameters) as Row[];
       },
       async close() {
         openDatabases.delete(database);
