@@ -1,13 +1,12 @@
-import { createOutletScenario } from "@test/support/device/outletScenario";
-import { getStep } from "@test/support/seed/TestProject";
-import { startTestStore } from "@test/support/device/startTestStore";
-
 import { PROJECT_ROLLUP_ID } from "@/domain/treeRollups";
+import { createOutletScenario } from "@test/support/device/outletScenario";
+import { startTestStore } from "@test/support/device/startTestStore";
+import { getStep } from "@test/support/seed/TestProject";
 
+import { startDownload, syncNow } from "./syncThunks";
 import { saveResponses } from "../openProject/editThunks";
 import { openProject, retainResponses } from "../openProject/loadThunks";
 import { selectNode, selectResponse, selectRollup, selectTree } from "../openProject/selectors";
-import { startDownload, syncNow } from "./syncThunks";
 
 async function openOutlet() {
   const scenario = await createOutletScenario();
