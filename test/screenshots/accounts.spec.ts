@@ -84,6 +84,10 @@ test("settings", async ({ organisation, technician, author, openDevice }) => {
   await device.restartApp();
   await device.openTab("Sync");
   await page.getByRole("button", { name: "Sync now" }).click();
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+  await device.captureScreen("sync-session-expired");
+  await device.openTab("Projects");
+  await device.captureScreen("projects-session-expired");
   await device.openTab("Settings");
   await device.captureScreen("settings-warnings");
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
@@ -95,7 +99,9 @@ test("team", async ({ organisation, author, openDevice }) => {
   const { page } = device;
   await device.openTab("Settings");
   await device.captureScreen("settings-author");
-  await page.getByRole("button", { name: /^Team/ }).click();
+  await device.captureScreenDuringRequest("**/team", "team-loading", () =>
+    page.getByRole("button", { name: /^Team/ }).click(),
+  );
   await expect(page.getByText("It’s just you so far")).toBeVisible();
   await device.captureScreen("team-empty");
 
@@ -126,6 +132,18 @@ test("team", async ({ organisation, author, openDevice }) => {
   await page.getByRole("button", { name: "Send invitation" }).click();
   await expect(page.getByRole("alert")).toBeVisible();
   await device.captureScreen("team-invite", { allSizes: true });
+});
+
+test("recovery from a render error", async ({ author, openDevice }) => {
+  const device = await openDevice(author);
+  const { page } = device;
+  await page.route("**/team", async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { members: null } }),
+  );
+  await device.openTab("Settings");
+  await page.getByRole("button", { name: /^Team/ }).click();
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await device.captureScreen("crash");
 });
 
 test("assign", async ({ organisation, author, openDevice }) => {

@@ -1,10 +1,10 @@
+import { selectOption } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
   openProject,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import { selectOption } from "@test/support/playwright/selectOption";
 import { seedThreeOutlets } from "@test/support/seed/seedThreeOutlets";
 import { AIRFLOW_STEP, type TestOrganisation } from "@test/support/seed/TestOrganisation";
 import { getStep } from "@test/support/seed/TestProject";
@@ -65,6 +65,7 @@ async function seedOffice(organisation: TestOrganisation, technician: TestUser) 
 test("projects and tree of a technician", async ({ organisation, technician, openDevice }) => {
   const device = await openDevice(technician, { automaticSync: false });
   const { page } = device;
+  await expect(page.getByRole("button", { name: "Check again" })).toBeEnabled();
   await device.captureScreen("projects-empty");
 
   const { project } = await seedOffice(organisation, technician);
@@ -74,10 +75,20 @@ test("projects and tree of a technician", async ({ organisation, technician, ope
     work_type: "commissioning",
     assignees: [technician],
   });
+  await organisation.createProject({
+    name: "Westgate Library",
+    site: "14 Alder Road",
+    work_type: "startup",
+    assignees: [technician],
+  });
   await page.getByRole("button", { name: "Check again" }).click();
-  await downloadProject(page, project.name);
+  await device.captureScreenDuringRequest("**/bundle*", "projects-downloading", () =>
+    page.getByRole("button", { name: `Download ${project.name}` }).click(),
+  );
+  await expect(page.getByText("Up to date")).toBeVisible();
   await device.captureScreen("projects-notices");
   await device.restartApp();
+  await expect(page.getByText("Up to date")).toBeVisible();
   await device.goOffline();
   await device.captureScreen("projects", { allSizes: true });
   await page.getByRole("button", { name: "Download Millbrook School" }).click();
@@ -93,6 +104,7 @@ test("projects and tree of a technician", async ({ organisation, technician, ope
   await page.getByPlaceholder("Search name or tag").fill("pump");
   await device.captureScreen("tree-no-match");
   await page.getByRole("button", { name: "Submit" }).click();
+  await expect(page.getByText("required steps still open")).toBeVisible();
   await device.captureScreen("submit-blocked");
 });
 
@@ -107,6 +119,7 @@ test("submit, return and plan update", async ({ organisation, author, technician
   await page.getByRole("button", { name: "Submit" }).click();
   await device.captureScreen("submit-ready");
   await page.getByRole("button", { name: "Submit project" }).click();
+  await expect(page.getByText("Submit queued")).toBeVisible();
   await device.captureScreen("tree-submit-queued");
   await device.goOnline();
   await expect(page.getByText("Submitted for review")).toBeVisible();
@@ -160,6 +173,15 @@ test("projects and tree editor of an author", async ({
   await device.captureScreen("tree-editor-move");
   await page.getByRole("dialog").getByRole("button", { name: "Close" }).last().click();
 
+  await page.getByRole("button", { name: "Actions for VAV-1-01" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Edit" }).click();
+  await device.captureScreen("tree-editor-edit");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).last().click();
+  await page.getByRole("button", { name: "Actions for VAV-1-01" }).click();
+  await page.getByRole("button", { name: "Duplicate" }).click();
+  await device.captureScreen("tree-editor-duplicate");
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).last().click();
+
   await page.getByRole("button", { name: "Select", exact: true }).click();
   await page.getByRole("button", { name: "Select all" }).click();
   await device.captureScreen("tree-editor-selection");
@@ -169,4 +191,15 @@ test("projects and tree editor of an author", async ({
   await page.getByRole("textbox", { name: "Last tag" }).fill("RG-4");
   await selectOption(page, /^Template/, "Air outlet");
   await device.captureScreen("tree-editor-add", { allSizes: true });
+});
+
+test("a project without equipment", async ({ organisation, author, openDevice }) => {
+  const project = await organisation.createProject();
+  const device = await openDevice(author);
+  const { page } = device;
+  await downloadProject(page, project.name);
+  await openProject(page, project.name);
+  await device.captureScreen("tree-empty");
+  await selectProjectMenuAction(page, "Edit equipment");
+  await device.captureScreen("tree-editor-empty");
 });

@@ -1,15 +1,12 @@
+import { pressButton, selectOption } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
   openProject,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import { selectOption } from "@test/support/playwright/selectOption";
-import {
-  chooseScheduleFile,
-  getStepRow,
-  pressButton,
-} from "@test/support/playwright/templateActions";
+import { chooseScheduleFile } from "@test/support/playwright/scheduleImportActions";
+import { getStepRow } from "@test/support/playwright/templateActions";
 
 const LONG_NAME = "Laboratory fume hood face velocity and sash position survey, with tracer gas";
 const SCHEDULE_HEADER = "Served by,Tag,Room,Max CFM,Min CFM";
@@ -18,6 +15,7 @@ test("template list and starters", async ({ organisation, author, openDevice }) 
   const device = await openDevice(author);
   const { page } = device;
   await device.openTab("Templates");
+  await expect(page.getByText("Add your first template")).toBeVisible();
   await device.captureScreen("templates-empty");
   await pressButton(page, "Browse starter templates");
   for (const name of ["Air outlet", "VAV box", "Pump startup", "Lighting inventory"]) {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { selectOption } from "@test/support/playwright/controlActions";
 import { expect, test } from "@test/support/playwright/fixtures";
 import {
   downloadProject,
@@ -7,7 +8,6 @@ import {
   openTreeRow,
   selectProjectMenuAction,
 } from "@test/support/playwright/projectActions";
-import { selectOption } from "@test/support/playwright/selectOption";
 import {
   pressShutter,
   reportDeficiency,
@@ -108,6 +108,7 @@ test("an outlet, its sheets and its camera", async ({ organisation, technician, 
   await getButton("Close").click();
   await selectOption(page, /^Damper position/, "Fully open");
   await page.getByRole("textbox", { name: "Airflow" }).fill("430");
+  await expect(page.getByText("3 of 4 steps")).toBeVisible();
   await device.captureScreen("test-run", { allSizes: true });
 
   await page.getByRole("textbox", { name: "Airflow" }).fill("1,200");

@@ -1,9 +1,9 @@
-import { type Browser, expect, type Page } from "@playwright/test";
+import { expect, type Browser, type Page } from "@playwright/test";
 
+import { captureScreen, type CaptureOptions } from "./captureScreen";
+import { NetworkLink } from "./NetworkLink";
 import { PREVIEW_STORAGE_KEYS } from "../../../dev/previewStorageKeys";
 import type { TestServer } from "../server/TestServer";
-import { type CaptureOptions, captureScreen } from "./captureScreen";
-import { NetworkLink } from "./NetworkLink";
 
 export interface DeviceOptions {
   /** Defaults to true. */
@@ -107,6 +107,20 @@ export class TestDevice {
 
   captureScreen(name: string, options?: CaptureOptions): Promise<void> {
     return captureScreen(this.page, name, options);
+  }
+
+  /** Captures the screen while the first request of sendRequest that matches urlPattern is held. */
+  async captureScreenDuringRequest(
+    urlPattern: string,
+    name: string,
+    sendRequest: () => Promise<void>,
+  ): Promise<void> {
+    await this.page.route(
+      urlPattern,
+      (route) => this.captureScreen(name).then(() => route.fallback()),
+      { times: 1 },
+    );
+    await Promise.all([this.page.waitForResponse(urlPattern), sendRequest()]);
   }
 
   async close(): Promise<void> {
