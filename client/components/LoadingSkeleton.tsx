@@ -26,7 +26,7 @@ export function LoadingSkeleton({ accessibilityLabel, isInline }: LoadingSkeleto
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const fill = { backgroundColor: colors.mutedFill };
+  const fill = { backgroundColor: colors.divider };
   return (
     <Animated.View
       accessible
