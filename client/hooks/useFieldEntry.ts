@@ -26,7 +26,7 @@ interface FieldEntryOptions<Value> extends StoredField<Value> {
   revertsWhenInvalid: boolean;
 }
 
-export interface FieldEntry<Value> {
+export interface EntryController<Value> {
   text: string;
   /** The value of `text`, before its save commits; null while the text is invalid. */
   value: Value | null;
@@ -57,7 +57,7 @@ interface FocusSnapshot<Value> {
 }
 
 /** Saves a text input on each keystroke, so that no value depends on a blur event. */
-export function useFieldEntry<Value>(options: FieldEntryOptions<Value>): FieldEntry<Value> {
+export function useFieldEntry<Value>(options: FieldEntryOptions<Value>): EntryController<Value> {
   const { label, value, baseRev, save, format, parse, revertsWhenInvalid } = options;
   const [draft, setDraft] = useState<Draft<Value> | null>(null);
   const [isFocused, setIsFocused] = useState(false);

@@ -4,7 +4,7 @@ import { allowsNegative } from "@/domain/units";
 
 import {
   useFieldEntry,
-  type FieldEntry,
+  type EntryController,
   type ParsedEntry,
   type StoredField,
 } from "./useFieldEntry";
@@ -19,7 +19,7 @@ interface NumberEntryOptions extends StoredField<number | null> {
   isNegativeAllowed?: boolean;
 }
 
-export interface NumberEntry extends FieldEntry<number | null> {
+export interface NumberEntry extends EntryController<number | null> {
   toggleSign(): void;
 }
 

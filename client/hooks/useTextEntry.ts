@@ -2,9 +2,9 @@ import { MAX_TEXT_LENGTH } from "@/domain/limits";
 import { exceedsLength } from "@/domain/text";
 import { describeLengthLimit } from "@/domain/textSchemas";
 
-import { useFieldEntry, type FieldEntry, type StoredField } from "./useFieldEntry";
+import { useFieldEntry, type EntryController, type StoredField } from "./useFieldEntry";
 
-export function useTextEntry(field: StoredField<string>): FieldEntry<string> {
+export function useTextEntry(field: StoredField<string>): EntryController<string> {
   return useFieldEntry({
     ...field,
     format: (value) => value,

@@ -66,7 +66,7 @@ export class ContractDevice {
     return this.api.DELETE("/projects/{project_id}/downloads/{device_id}", { params });
   }
 
-  uploadPhoto(photoId: string, content: Uint8Array) {
+  pushPhoto(photoId: string, content: Uint8Array) {
     const body = new FormData();
     body.append("id", photoId);
     body.append("device_id", this.device_id);

@@ -14,16 +14,13 @@ describeContract((createFixture) => {
   test("a photo that no response refers to is refused", async () => {
     const { device } = await createFixture();
 
-    expect((await device.uploadPhoto(randomUUID(), SAMPLE_JPEG)).status).toBe(404);
+    expect((await device.pushPhoto(randomUUID(), SAMPLE_JPEG)).status).toBe(404);
   });
 
   test("a file that is not an image is refused", async () => {
     const fixture = await createFixture();
 
-    const reply = await fixture.device.uploadPhoto(
-      await referToNewPhoto(fixture),
-      Uint8Array.of(1),
-    );
+    const reply = await fixture.device.pushPhoto(await referToNewPhoto(fixture), Uint8Array.of(1));
 
     expect([reply.status, (await reply.json()).error.code]).toEqual([422, "invalid_photo"]);
   });
@@ -31,9 +28,9 @@ describeContract((createFixture) => {
   test("a photo upload is idempotent", async () => {
     const fixture = await createFixture();
     const id = await referToNewPhoto(fixture);
-    await fixture.device.uploadPhoto(id, SAMPLE_JPEG);
+    await fixture.device.pushPhoto(id, SAMPLE_JPEG);
 
-    const reply = await fixture.device.uploadPhoto(id, SAMPLE_JPEG);
+    const reply = await fixture.device.pushPhoto(id, SAMPLE_JPEG);
 
     expect(await reply.json()).toEqual({ id });
   });
@@ -43,7 +40,7 @@ describeContract((createFixture) => {
     const id = await referToNewPhoto(fixture);
 
     const earlier = await fixture.authorDevice.downloadPhoto(id);
-    await fixture.device.uploadPhoto(id, SAMPLE_JPEG);
+    await fixture.device.pushPhoto(id, SAMPLE_JPEG);
     const later = await fixture.authorDevice.downloadPhoto(id);
 
     expect([earlier.status, later.headers.get("Content-Type")]).toEqual([404, "image/jpeg"]);

@@ -37,7 +37,7 @@ test.each([
   const photoId = randomUUID();
 
   await device.pushItem(device.buildResponseItem(node, { photo_ids: [photoId] }));
-  await device.uploadPhoto(photoId, SAMPLE_JPEG);
+  await device.pushPhoto(photoId, SAMPLE_JPEG);
 
   const { data } = await device.fetchChanges(cursor);
   expect(data?.responses).toMatchObject([{ photo_ids: [photoId] }]);

@@ -3,7 +3,7 @@ import { FakeApiError, requireWriteAccess } from "./fakeState";
 
 const JPEG_SIGNATURE = [0xff, 0xd8];
 
-async function uploadPhoto({ state, request, user }: AuthenticatedRequest) {
+async function pushPhoto({ state, request, user }: AuthenticatedRequest) {
   // React Native's FormData type, which has no getters, hides the standard one.
   const form = (await request.formData()) as unknown as Map<string, string | Blob>;
   const id = form.get("id") as string;
@@ -30,6 +30,6 @@ function downloadPhoto({ state, user, pathIds }: AuthenticatedRequest) {
 }
 
 export const PHOTO_ROUTES: FakeRoutes = {
-  "POST /photos": { access: "user", handle: uploadPhoto },
+  "POST /photos": { access: "user", handle: pushPhoto },
   "GET /photos/:id": { access: "user", handle: downloadPhoto },
 };

@@ -7,12 +7,12 @@ import { getDeviceId, LAST_SYNC_TIME_KEY } from "@/lib/database/settings";
 
 import { isAccessRefusal, refreshCatalogue, saveProjectList, sendReleases } from "./projectList";
 import { pullProject } from "./pullProject";
+import { pushPhotos } from "./pushPhotos";
 import { pushRecords } from "./pushRecords";
 import { createPushRun } from "./pushRun";
 import { pushSubmits } from "./pushSubmits";
 import { fetchProjectList } from "./syncRequests";
 import type { SyncContext, SyncOutcome } from "./types";
-import { uploadPhotos } from "./uploadPhotos";
 
 /** Pushes the queue of projectId, or of every project if it is null. */
 export async function pushProject(
@@ -21,7 +21,7 @@ export async function pushProject(
 ): Promise<SyncOutcome> {
   const run = createPushRun(context, await getDeviceId(context.database), projectId);
   await pushRecords(run);
-  await uploadPhotos(run);
+  await pushPhotos(run);
   await pushSubmits(run);
   return run.outcome;
 }

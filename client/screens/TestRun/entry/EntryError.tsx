@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton, FieldError } from "@/components";
 import { spaceScale } from "@/constants";
-import type { FieldEntry } from "@/hooks/useFieldEntry";
+import type { EntryController } from "@/hooks/useFieldEntry";
 
 /** The reason that entry is not saved, with Retry if its text is valid and the write failed. */
-export function EntryError<Value>({ entry }: { entry: FieldEntry<Value> }) {
+export function EntryError<Value>({ entry }: { entry: EntryController<Value> }) {
   if (entry.errorMessage === null) return null;
   const isTextValid = entry.value !== null || entry.text === "";
   return (

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
 
-import type { FieldEntry } from "@/hooks/useFieldEntry";
+import type { EntryController } from "@/hooks/useFieldEntry";
 
 import type { FieldPosition } from "./fieldOrder";
 import { useTestRunItem } from "../TestRunContext";
@@ -9,7 +9,7 @@ import { useTestRunItem } from "../TestRunContext";
 /** Returns the props that connect a TextInput to entry and to the keyboard bar. */
 export function useEntryInput<Value>(
   field: FieldPosition,
-  entry: FieldEntry<Value> & { toggleSign?(): void },
+  entry: EntryController<Value> & { toggleSign?(): void },
 ) {
   const { fieldRegistry, isEditable } = useTestRunItem();
   const inputRef = useRef<TextInput>(null);

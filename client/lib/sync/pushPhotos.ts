@@ -11,7 +11,7 @@ import { countRefusal, toRefusal, type PushRun } from "./pushRun";
 import { sendPhoto } from "./syncRequests";
 
 /** Resolves to null once the server holds the file. */
-async function uploadPhoto(run: PushRun, item: PhotoSyncItem): Promise<Refusal | null> {
+async function pushPhoto(run: PushRun, item: PhotoSyncItem): Promise<Refusal | null> {
   const { database, adapters } = run.context;
   const photoId = item.payload.photo_id;
   const uri = await adapters.files.getUri(getPhotoPath(database.userId, item.project_id, photoId));
@@ -39,13 +39,13 @@ function recordUpload(run: PushRun, itemId: string, refusal: Refusal | null): Pr
 }
 
 /** An upload is idempotent on the photo id, so a photo item needs no "sent" state. */
-export async function uploadPhotos(run: PushRun): Promise<void> {
+export async function pushPhotos(run: PushRun): Promise<void> {
   const { database, listener } = run.context;
   const items = await database.read((sql) => selectUploadablePhotoItems(sql, run.projectId));
   for (const [completedCount, item] of items.entries()) {
     const projectId = item.project_id;
     listener.onProgress?.({ phase: "photos", projectId, completedCount, totalCount: items.length });
-    await recordUpload(run, item.id, await uploadPhoto(run, item));
+    await recordUpload(run, item.id, await pushPhoto(run, item));
     listener.onProjectChanged?.(projectId, []);
   }
 }
