@@ -28,6 +28,7 @@ export class HistoryDevice {
   isSyncing = false;
   /** True while a crash is scheduled, which must interrupt only the sync. */
   isCrashing = false;
+  private readonly requests: Promise<Response>[] = [];
 
   constructor(
     readonly name: string,
@@ -35,7 +36,12 @@ export class HistoryDevice {
     readonly projectId: string,
     connection: { apiUrl: string; fetch: typeof fetch },
   ) {
-    this.adapters = createTestAdapters(connection);
+    const recordingFetch: typeof fetch = (input, init) => {
+      const request = connection.fetch(input, init);
+      this.requests.push(request);
+      return request;
+    };
+    this.adapters = createTestAdapters({ ...connection, fetch: recordingFetch });
   }
 
   /** Kills the process, if there is one, and starts the app. */
@@ -64,6 +70,10 @@ export class HistoryDevice {
       if (error instanceof ApiError) return error;
       throw error;
     } finally {
+      // A sync that stops can leave an overlapped request open. A slow reply runs further actions,
+      // which must finish before the history continues or is checked.
+      await new Promise(setImmediate);
+      await Promise.allSettled(this.requests.splice(0));
       this.isSyncing = false;
     }
   }
